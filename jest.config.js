@@ -1,0 +1,38 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shippedAsEsm = 'gifted-charts-core|@shopify/flash-list|immer|@reduxjs|react-redux|redux|reselect|';
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${shippedAsEsm}`),
+  ),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } },
+        ],
+      },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
