@@ -1,0 +1,5 @@
+export { common } from './common';
+
+export { problems } from './problems';
+
+export { terms } from './terms';
