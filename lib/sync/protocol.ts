@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+/** What the app and the server agree on. This is the only module that both import. */
+
+export const MEGABYTE = 1024 * 1024;
+export const MAX_BATCH_CHANGES = 500;
+export const MAX_BATCH_BYTES = 5 * MEGABYTE;
+/** Leaves room for the envelope, so that any accepted record fits a batch of its own. */
+export const MAX_CHANGE_BYTES = MAX_BATCH_BYTES - 1024;
+export const MAX_MEDIA_BYTES = 25 * MEGABYTE;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+
+/** The server adds a meta tag of this name to the web app that it serves. */
+export const OWN_SERVER_META = 'logbook-sync-server';
+
+export const SYNCED_ENTITIES = [
+  'profile',
+  'aircraft',
+  'task',
+  'signOff',
+  'credential',
+  'employment',
+  'workSession',
+  'note',
+] as const;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).regex(z.regexes.unicodeEmail);
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+
+export const loginSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const registrationSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const accountDeletionSchema = z.object({ password: passwordSchema });
+export const tokenReplySchema = z.object({ token: z.string().min(1) });
+
+export const mediaIdSchema = z.string().regex(/^[\w-][\w.-]{0,199}$/);
+
+const stampSchema = z.union([z.iso.datetime({ offset: true }).max(40), z.int().min(0).max(8.64e15)]);
+
+/** A change as the app receives it: a newer server may know entities that this app does not. */
+export const changeSchema = z.object({
+  entity: z.string(),
+  // Control characters and half surrogate pairs do not survive a database's text column.
+  id: z.string().regex(/^[^\p{Cc}\p{Cs}]{1,200}$/u),
+  updatedAt: stampSchema,
+  deleted: z.boolean(),
+  payload: z.unknown().optional(),
+});
+
+export const pushedChangeSchema = changeSchema
+  .extend({ entity: z.enum(SYNCED_ENTITIES) })
+  .refine((change) => change.deleted || change.payload != null, {
+    path: ['payload'],
+    error: 'A record that is not deleted needs a payload',
+  });
+
+/** Each change is checked on its own later, so that a bad one does not take its batch with it. */
+export const pushSchema = z.object({ changes: z.array(z.unknown()) });
+
+const pushResultSchema = z.object({
+  entity: z.unknown(),
+  id: z.unknown(),
+  updatedAt: z.unknown(),
+  outcome: z.enum(['stored', 'superseded', 'rejected']),
+  current: changeSchema.optional(),
+  message: z.string().optional(),
+});
+
+export const pushReplySchema = z.object({ results: z.array(pushResultSchema) });
+
+export const pullReplySchema = z.object({
+  changes: z.array(changeSchema),
+  until: z.int(),
+  more: z.boolean(),
+  epoch: z.string(),
+});
+
+export const errorReplySchema = z.object({ error: z.string(), message: z.string() });
+
+export type Credentials = z.infer<typeof loginSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type PushResult = z.infer<typeof pushResultSchema>;
+export type PullReply = z.infer<typeof pullReplySchema>;
+
+export const stampToMillis = (stamp: Change['updatedAt']): number => new Date(stamp).getTime();

@@ -1,0 +1,4 @@
+import { installDependencies } from './dependencies.mjs';
+
+installDependencies();
+await import('../bin/logbook.cjs');
