@@ -3,3 +3,7 @@ export { common } from './common';
 export { problems } from './problems';
 
 export { terms } from './terms';
+
+export { media } from './media';
+
+export { lock } from './lock';

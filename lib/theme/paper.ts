@@ -1,0 +1,2 @@
+/** The ground of a stored picture, the same in both themes. */
+export const PAPER_WHITE = '#FFFFFF';
