@@ -25,7 +25,12 @@ export const SYNCED_ENTITIES = [
   'note',
 ] as const;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).regex(z.regexes.unicodeEmail);
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(/^[^\s@\p{Cc}\p{Cs}]+@[^\s@\p{Cc}\p{Cs}]+$/u);
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
