@@ -1,0 +1,108 @@
+import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
+import { cleanPage } from '@/lib/scan/image/cleanPage';
+import type { Stepwise } from '@/lib/scan/image/greyImage';
+import type { RecognisedPage, RecognitionOptions } from '@/lib/scan/types';
+import { untilAborted } from '@/lib/scan/untilAborted';
+
+/** Filled by scripts/recognitionFiles.mjs. */
+const FILES = '/ocr';
+/** Each worker holds its own copy of the engine, so more would strain a phone's memory. */
+const MAX_WORKERS = 2;
+const SLICE_MS = 30;
+
+export const canRecogniseText = (): boolean => true;
+
+async function runInSlices<Result>(work: Stepwise<Result>, signal: AbortSignal): Promise<Result> {
+  for (let pauseAt = 0; ;) {
+    if (performance.now() > pauseAt) {
+      await new Promise((resolve) => setTimeout(resolve));
+      signal.throwIfAborted();
+      pauseAt = performance.now() + SLICE_MS;
+    }
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
+
+async function prepare(uri: string, signal: AbortSignal): Promise<Blob> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const { width, height } = bitmap;
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  return runInSlices(cleanPage(context.getImageData(0, 0, width, height).data, width, height), signal);
+}
+
+function startWorker(onPageProgress: (done: number) => void): Promise<Worker> {
+  return new Promise((resolve, reject) => {
+    createWorker('eng', OEM.LSTM_ONLY, {
+      workerPath: `${FILES}/worker.min.js`,
+      corePath: FILES,
+      langPath: FILES,
+      workerBlobURL: false,
+      cacheMethod: 'none',
+      logger: ({ status, progress }) => status === 'recognizing text' && onPageProgress(progress),
+      // createWorker itself never settles when the language file fails to load.
+      errorHandler: reject,
+    }).then(resolve, reject);
+  });
+}
+
+async function recognise(worker: Worker, image: Blob): Promise<Page> {
+  // A card is scattered fields rather than columns of prose.
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, debug_file: '/dev/null' });
+  return (await worker.recognize(image, {}, { text: false, blocks: true })).data;
+}
+
+const linesOf = ({ blocks }: Page): RecognisedPage =>
+  (blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .map((line) =>
+      line.words.map(({ text, confidence, bbox: { x0, y0, x1, y1 } }) => ({
+        text,
+        confidence,
+        left: x0,
+        top: y0,
+        width: x1 - x0,
+        height: y1 - y0,
+      })),
+    );
+
+/** Reads each image in the browser. Rejects as soon as `signal` aborts. */
+export async function recogniseText(
+  uris: string[],
+  { signal, onProgress }: RecognitionOptions,
+): Promise<RecognisedPage[]> {
+  const pages: RecognisedPage[] = [];
+  const progress = uris.map(() => 0);
+  const waiting = [...uris.entries()];
+
+  async function workThroughPages(): Promise<void> {
+    let current = 0;
+    const starting = startWorker((done) => {
+      progress[current] = done;
+      onProgress(progress.reduce((sum, share) => sum + share) / uris.length);
+    });
+    try {
+      for (let next = waiting.shift(); next; next = waiting.shift()) {
+        current = next[0];
+        const ready = Promise.all([starting, prepare(next[1], signal)]);
+        pages[current] = linesOf(
+          await untilAborted(
+            ready.then((both) => recognise(...both)),
+            signal,
+          ),
+        );
+      }
+    } finally {
+      starting.then(
+        (worker) => worker.terminate(),
+        () => undefined,
+      );
+    }
+  }
+
+  await Promise.all(uris.slice(0, MAX_WORKERS).map(workThroughPages));
+  return pages;
+}
