@@ -7,3 +7,5 @@ export { terms } from './terms';
 export { media } from './media';
 
 export { lock } from './lock';
+
+export { scan } from './scan';
