@@ -74,6 +74,27 @@ describe('the Android project', () => {
     );
   });
 
+  test('removes the backend and schedulers through which ML Kit uploads usage metrics', async () => {
+    const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+      path.join(project, ANDROID, 'AndroidManifest.xml'),
+    );
+    const removed = (tag) =>
+      manifest.application[0][tag]
+        .filter(({ $ }) => $['tools:node'] === 'remove')
+        .map(({ $ }) => $['android:name']);
+
+    expect(manifest.$['xmlns:tools']).toBe('http://schemas.android.com/tools');
+    expect(removed('service')).toEqual(
+      expect.arrayContaining([
+        'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+        'com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService',
+      ]),
+    );
+    expect(removed('receiver')).toContain(
+      'com.google.android.datatransport.runtime.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',
+    );
+  });
+
   test('has our identifier, adaptive icon and splash', () => {
     expect(read('android/app/build.gradle')).toContain("applicationId 'app.maintenancelogbook'");
     expect(read(`${ANDROID}/res/mipmap-anydpi-v26/ic_launcher.xml`)).toContain('<monochrome');
