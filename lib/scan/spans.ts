@@ -95,7 +95,9 @@ function textAfter(label: Span): Span | undefined {
 
 function textUnder(label: Span): Span | undefined {
   const under = isInSentence(label) ? undefined : neighbourOf(label, 'next');
-  return under && { ...under, end: cellOf({ ...under, end: under.start }).end };
+  // What follows a word in its own cell belongs to that word, as in "TASK 49-77-00".
+  if (!under || /(?:^| )[a-z]+[.:]? $/i.test(leadOf(under))) return undefined;
+  return { ...under, end: cellOf({ ...under, end: under.start }).end };
 }
 
 export interface Reading {

@@ -18,6 +18,8 @@ const JOBS = [
   ['72', 'Borescope inspection of the turbine'],
 ];
 const CONDITIONS = ['clean', 'clean', 'clean', 'tilted', 'dim', 'blurred'];
+/** The speckle of a camera's sensor in poor light. */
+const GRAIN = `url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' width='200' height='200'><filter id='n'><feTurbulence type='fractalNoise' baseFrequency='0.9'/></filter><rect width='200' height='200' filter='url(%23n)' opacity='0.45'/></svg>")`;
 
 function randomSource(seed) {
   let state = seed;
@@ -53,9 +55,9 @@ function styleFor(condition, { between, pick }) {
   const shadow = 'linear-gradient(115deg, #0000, #0007)';
   return {
     clean: '',
-    tilted: `main { transform: scale(0.92) rotate(${(pick([-1, 1]) * between(15, 60)) / 10}deg); }`,
+    tilted: `main { transform: perspective(2500px) rotateX(${between(0, 8)}deg) scale(0.9) rotate(${(pick([-1, 1]) * between(15, 60)) / 10}deg); }`,
     dim: `main { filter: sepia(0.4) contrast(0.7) brightness(0.${between(55, 70)}); }
-      main::after { content: ''; position: absolute; inset: 0; background: ${shadow}; }`,
+      main::after { content: ''; position: absolute; inset: 0; background: ${GRAIN}, ${shadow}; }`,
     blurred: `main { filter: blur(${between(70, 100) / 100}px); }`,
   }[condition];
 }

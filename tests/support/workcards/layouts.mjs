@@ -63,6 +63,7 @@ export const pageOf = (body, font) => `<!doctype html>
     table { width: 100%; border-collapse: collapse; margin: 16px 0; }
     th, td { border: 1px solid #111; padding: 7px 9px; text-align: left; }
     .centred th, .centred td { text-align: center; }
+    .centred th { background: #d5d5d5; }
     footer { position: absolute; bottom: 50px; font-size: 11px; }
   </style>
   <main>${body}</main>`;

@@ -118,6 +118,7 @@ it.each([
   ['W/O 382 5713', undefined],
   ['W/O\n25.10.2026', undefined],
   ['Fault W0040', undefined],
+  ['     W/O\nZONE 730', undefined],
   ['TWO 1500 BOLTS', undefined],
 ])('the work order in %j is %s', (text, workOrder) => {
   expect(propose(text).workOrder).toBe(workOrder);
