@@ -9,3 +9,6 @@ export { media } from './media';
 export { lock } from './lock';
 
 export { scan } from './scan';
+export { onboarding } from './onboarding';
+
+export { aircraft } from './aircraft';

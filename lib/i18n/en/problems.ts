@@ -33,6 +33,7 @@ export const problems = {
     damaged: 'The logbook file is damaged. It has been left as it is. ({{cause}})',
     newer: 'This logbook was written by a newer version. Update the app; the logbook has been left as it is.',
     otherTab: 'The logbook is open in another tab. Close that tab and try again.',
+    insecure: 'Browsers keep a logbook only for pages served over https or from localhost.',
     failed: 'The device’s storage reported an error: {{cause}}',
   },
 } as const;

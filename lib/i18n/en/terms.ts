@@ -25,6 +25,10 @@ export const terms = {
     modified: 'Modified',
   },
   signOffAction: { signed: 'Signed off', reopened: 'Reopened', deleted: 'Deleted', restored: 'Restored' },
+  settled: {
+    restored: 'Signed version put back after a change from elsewhere',
+    kept: 'A change from elsewhere was accepted over a signed version',
+  },
   taskField: {
     aircraftId: 'Aircraft',
     category: 'Category',

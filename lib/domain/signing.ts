@@ -1,0 +1,54 @@
+import { t } from '@/lib/i18n';
+import type { Profile, SignOff, Task, WorkSession } from './records';
+import { RuleError, type FieldProblems } from './ruleError';
+import { codeKey } from './text';
+
+export function assertSignable(task: Partial<Task>): void {
+  const problems: FieldProblems = {};
+  if (task.status !== 'completed') problems.status = t('problems.notCompleted');
+  if (!task.actionTaken?.trim()) problems.actionTaken = t('problems.actionNeeded');
+  if (!task.signedBy?.trim()) problems.signedBy = t('problems.signerNeeded');
+  if (Object.keys(problems).length > 0) throw new RuleError(problems);
+}
+
+export const isOwnName = (name: string | undefined, profile: Profile | undefined): boolean =>
+  name !== undefined && profile !== undefined && codeKey(name) === codeKey(profile.name);
+
+/** The profile's licence number is never put under someone else's name. */
+export const signerLicenceOf = (task: Task, profile: Profile | undefined): string | undefined =>
+  task.signerLicence ?? (isOwnName(task.signedBy, profile) ? profile?.licenceNumber : undefined);
+
+/** The signings that no later entry has ended. */
+export function standingSignings(history: readonly SignOff[]): SignOff[] {
+  const ended = new Set(history.flatMap((entry) => entry.ends ?? []));
+  return history.filter((entry) => entry.task && !ended.has(entry.id));
+}
+
+const BOOKKEEPING = new Set(['id', 'createdAt', 'updatedAt', 'deleted', 'deletedWith', 'status', 'signedAt']);
+
+const contentOf = (record: Task | WorkSession): string =>
+  JSON.stringify(
+    Object.entries(record)
+      .filter(([field, value]) => value !== undefined && !BOOKKEEPING.has(field))
+      .sort(([a], [b]) => (a < b ? -1 : 1)),
+  );
+
+/**
+ * A short digest of what a signature covers, so that SQL can tell when a merge has changed it.
+ * It guards against accidents, not forgery. It is stored: changing it needs a migration.
+ */
+export function signedDigest(task: Task, sessions: readonly WorkSession[]): number {
+  const shifts = sessions.filter((session) => !session.deleted).map(contentOf);
+  const content = contentOf(task) + shifts.sort().join('');
+  let digest = 0x811c9dc5;
+  for (let index = 0; index < content.length; index += 1) {
+    digest = Math.imul(digest ^ content.charCodeAt(index), 0x01000193);
+  }
+  return digest;
+}
+
+/** The entry behind a signed task's signature, with the signer's details as they were then. */
+export const signingOf = (task: Task, history: readonly SignOff[]): SignOff | undefined =>
+  task.status === 'signed'
+    ? history.findLast((entry) => entry.action === 'signed' && entry.task?.signedAt === task.signedAt)
+    : undefined;

@@ -1,0 +1,40 @@
+const ACCENTS_AND_DASHES = /[\u0300-\u036f\u2010-\u2015\u2212\u00ad-]/g;
+
+/** Letters that Unicode does not take apart into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+};
+const FUSED_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Text without its case, accents and hyphens, as every search compares it. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_DASHES, '')
+    .replace(FUSED_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+export const foldedWords = (text: string): string[] => [...new Set(fold(text).split(/\s+/))].filter(Boolean);
+
+/** The identity of a registration, serial or package name, however it was spaced. */
+export const codeKey = (text: string): string => fold(text).replace(/\s+/g, '');
+
+export const joinPresent = (parts: (string | false | null | undefined)[], separator = ' · '): string =>
+  parts.filter(Boolean).join(separator);
+
+export const initialsOf = (name: string): string =>
+  name
+    .split(/\s+/)
+    .filter(Boolean)
+    .slice(0, 2)
+    .map((word) => [...word][0]?.toUpperCase())
+    .join('');

@@ -1,0 +1,5 @@
+export const onboarding = {
+  title: 'Welcome',
+  name: 'Name',
+  start: 'Get started',
+} as const;
