@@ -1,0 +1,105 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+import { t } from '@/lib/i18n';
+import { MIGRATIONS } from './migrations';
+import type { Db } from './sql';
+import { explainStorageFailure, StorageError } from './storageError';
+import { Transaction, type Environment, type Topic } from './transaction';
+
+/** What the logbook needs of a SQLite library. */
+export interface Connection {
+  rows: (statement: string, parameters: unknown[]) => Promise<unknown[][]>;
+  exec: (script: string) => Promise<void>;
+}
+
+export interface Logbook {
+  read: <Result>(query: (db: Db) => Promise<Result>) => Promise<Result>;
+  /** Resolves after the commit. If `change` throws, nothing is stored. Never nest it, or `read` in it. */
+  write: <Result>(change: (tx: Transaction) => Promise<Result>) => Promise<Result>;
+  /** Calls back after each commit, and returns the way to stop. */
+  onCommit: (listener: (topics: Topic[]) => void) => () => void;
+}
+
+// One connection holds the file, so locks are taken once. `synchronous` makes a commit outlast a power cut.
+const SETTINGS = `pragma page_size = 16384; pragma locking_mode = exclusive; pragma synchronous = full;
+  pragma cache_size = -49152; pragma temp_store = memory;`;
+
+async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
+  await connection.exec('begin immediate');
+  try {
+    const result = await work();
+    await connection.exec('commit');
+    return result;
+  } catch (error) {
+    // After some errors SQLite has rolled back already, and refuses to do so again.
+    await connection.exec('rollback').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(connection: Connection): Promise<void> {
+  await connection.exec(SETTINGS);
+  const version = Number((await connection.rows('pragma user_version', []))[0]?.[0]);
+  if (version > MIGRATIONS.length) throw new StorageError(t('problems.storage.newer'));
+  if (version === MIGRATIONS.length) return;
+  const script = `${MIGRATIONS.slice(version).join(';')}; pragma user_version = ${MIGRATIONS.length}`;
+  await inTransaction(connection, () => connection.exec(script));
+}
+
+const explained = <Result>(work: Promise<Result>): Promise<Result> =>
+  work.catch((error: unknown) => Promise.reject(explainStorageFailure(error)));
+
+/** Drizzle wraps a driver's error in one that quotes the statement and the user's text. */
+const unwrapped = (error: unknown): unknown =>
+  error instanceof Error && error.cause instanceof StorageError ? error.cause : error;
+
+/** Opens on first use, and runs every job in turn: overlapping transactions would mix their rows. */
+export function createLogbook(connect: () => Promise<Connection>, environment: Environment): Logbook {
+  const listeners = new Set<(topics: Topic[]) => void>();
+  let connection: Connection | undefined;
+  let db: Db | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function open(): Promise<[Db, Connection]> {
+    if (!connection) {
+      const { rows, exec } = await explained(connect());
+      connection = { rows: (...call) => explained(rows(...call)), exec: (script) => explained(exec(script)) };
+    }
+    const { rows } = connection;
+    if (!db) {
+      await migrate(connection);
+      db = drizzle(async (statement, parameters, method) => {
+        const found = await rows(statement, parameters);
+        return { rows: (method === 'get' ? found[0] : found) as unknown[] };
+      });
+    }
+    return [db, connection];
+  }
+
+  function inTurn<Result>(job: (db: Db, connection: Connection) => Promise<Result>): Promise<Result> {
+    const result = queue
+      .then(async () => job(...(await open())))
+      .catch((error: unknown) => Promise.reject(unwrapped(error)));
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (query) => inTurn((opened) => query(opened)),
+    async write(change) {
+      const { result, topics } = await inTurn((opened, link) =>
+        inTransaction(link, async () => {
+          const tx = new Transaction(opened, environment);
+          const outcome = await change(tx);
+          await tx.finish();
+          return { result: outcome, topics: [...tx.topics] };
+        }),
+      );
+      if (topics.length > 0) for (const listener of listeners) listener(topics);
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

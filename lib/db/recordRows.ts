@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import type { Records } from '@/lib/domain/records';
+import { signedDigest } from '@/lib/domain/signing';
+import type { Entity } from '@/lib/domain/vocabulary';
+import { among, insertRows, isLive, type Db, type StoredValue } from './sql';
+import { RECORD_TABLES, syncQueue } from './tables';
+
+const DERIVED_COLUMNS: { [E in Entity]?: (record: Records[E]) => Record<string, StoredValue> } = {
+  aircraft: ({ registration }) => ({ registration }),
+  task: ({ aircraftId }) => ({ aircraftId }),
+  workSession: ({ date, hours, aircraftId, taskId }) => ({
+    day: date,
+    hours,
+    aircraftId: aircraftId ?? null,
+    taskId: taskId ?? null,
+  }),
+  signOff: ({ taskId, task, workSessions = [], ends }) => ({
+    taskId,
+    digest: task ? signedDigest(task, workSessions) : null,
+    ends: ends ? JSON.stringify(ends) : null,
+  }),
+  credential: ({ kind }) => ({ kind }),
+  note: ({ category, aircraftId }) => ({ category, aircraftId: aircraftId ?? null }),
+};
+
+export const stampOf = (record: { updatedAt: string }): number => Date.parse(record.updatedAt);
+
+const dataOf = <E extends Entity>(rows: { data: unknown }[]): Records[E][] =>
+  rows.map((row) => row.data as Records[E]);
+
+/** Finds deleted records too. */
+export async function findRecord<E extends Entity>(
+  db: Db,
+  entity: E,
+  id: string,
+): Promise<Records[E] | undefined> {
+  const table = RECORD_TABLES[entity as Entity];
+  return dataOf<E>(await db.select({ data: table.data }).from(table).where(eq(table.id, id)))[0];
+}
+
+/** Finds deleted records too. */
+export async function findRecords<E extends Entity>(
+  db: Db,
+  entity: E,
+  ids: Iterable<string>,
+): Promise<Records[E][]> {
+  const table = RECORD_TABLES[entity as Entity];
+  return dataOf<E>(await db.select({ data: table.data }).from(table).where(among(table.id, ids)));
+}
+
+/** Every record that is not deleted. For the small tables only. */
+export async function liveRecords<E extends 'aircraft' | 'credential' | 'employment'>(
+  db: Db,
+  entity: E,
+): Promise<Records[E][]> {
+  const table = RECORD_TABLES[entity as Entity];
+  return dataOf<E>(await db.select({ data: table.data }).from(table).where(isLive(table)));
+}
+
+/** Only the write path calls this. */
+export function storeRows<E extends Entity>(
+  db: Db,
+  entity: E,
+  records: readonly Records[E][],
+): Promise<void> {
+  const derive = DERIVED_COLUMNS[entity];
+  const rows = records.map((record) => ({
+    id: record.id,
+    updatedAt: stampOf(record),
+    deleted: record.deleted,
+    ...derive?.(record),
+    data: JSON.stringify(record),
+  }));
+  return insertRows(db, RECORD_TABLES[entity], rows, 'id');
+}
+
+export function queueForSync(
+  db: Db,
+  entity: Entity,
+  records: readonly { id: string; updatedAt: string }[],
+): Promise<void> {
+  const rows = records.map((record) => ({
+    entity,
+    id: record.id,
+    updatedAt: stampOf(record),
+    rejection: null,
+  }));
+  return insertRows(db, syncQueue, rows, 'entity, id');
+}

@@ -1,0 +1,51 @@
+import type { Edit, Task, WorkSession } from '@/lib/domain/records';
+import { signOffTask } from './signOffs';
+import { liveShifts } from './taskShifts';
+import type { Transaction } from './transaction';
+
+export interface TaskChange {
+  task: Edit<'task'>;
+  /** New or changed shifts. A removed one has `deleted` set. */
+  shifts?: Edit<'workSession'>[];
+  /** Raises the aircraft's totals to the task's hours and cycles. */
+  raiseTotals?: boolean;
+  signOff?: boolean;
+}
+
+async function saveShifts(tx: Transaction, task: Task, edits: readonly Edit<'workSession'>[]): Promise<void> {
+  const edited = new Set(edits.map(({ id }) => id));
+  const isStray = (shift: WorkSession): boolean =>
+    shift.aircraftId !== task.aircraftId && !edited.has(shift.id);
+  const moved = (await liveShifts(tx.db, [task.id])).filter(isStray).map(({ id }) => ({ id }));
+  const linked = [...edits, ...moved].map((shift) => ({
+    ...shift,
+    taskId: task.id,
+    aircraftId: task.aircraftId,
+  }));
+  await tx.saveAll('workSession', linked);
+}
+
+async function raiseAircraftTotals(
+  tx: Transaction,
+  { aircraftId, aircraftHours, aircraftCycles }: Task,
+): Promise<void> {
+  const { totalHours, totalCycles } = await tx.require('aircraft', aircraftId);
+  const higher = (total?: number, reading?: number): number | undefined =>
+    (reading ?? -1) > (total ?? -1) ? reading : total;
+  await tx.save('aircraft', {
+    id: aircraftId,
+    totalHours: higher(totalHours, aircraftHours),
+    totalCycles: higher(totalCycles, aircraftCycles),
+  });
+}
+
+export async function saveTask(
+  tx: Transaction,
+  { task: edit, shifts = [], raiseTotals, signOff }: TaskChange,
+): Promise<Task> {
+  const task = await tx.save('task', edit);
+  const isNew = task.createdAt === task.updatedAt;
+  if (shifts.length > 0 || !isNew) await saveShifts(tx, task, shifts);
+  if (raiseTotals) await raiseAircraftTotals(tx, task);
+  return signOff ? signOffTask(tx, task.id) : task;
+}

@@ -1,0 +1,109 @@
+import { eq, sql } from 'drizzle-orm';
+import { sumHours } from '@/lib/domain/numbers';
+import type { Task, WorkSession } from '@/lib/domain/records';
+import { signedDigest } from '@/lib/domain/signing';
+import { codeKey, foldedWords } from '@/lib/domain/text';
+import { workDaysOf } from '@/lib/domain/workDays';
+import { among, insertRows, isLive, type Db } from './sql';
+import { aircraft, disputes, signOffs, taskDays, taskFacts, tasks, taskWords, workSessions } from './tables';
+
+const SEARCHED_FIELDS = [
+  'description',
+  'actionTaken',
+  'workOrder',
+  'partNumberOff',
+  'serialOff',
+  'partNumberOn',
+  'serialOn',
+  'componentName',
+  'dataReference',
+  'deferralReference',
+  'techLogPage',
+  'workPackage',
+  'taskCard',
+  'releaseCertificate',
+  'station',
+  'location',
+] as const satisfies (keyof Task)[];
+
+const keyOrNull = (text: string | undefined): string | null => (text && codeKey(text)) || null;
+
+/** Rebuilds the derived rows of these tasks: their facts, their days and their searchable words. */
+export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void> {
+  const byId = new Map(changed.map((task) => [task.id, task]));
+  const stored = await db
+    .select({
+      id: tasks.id,
+      seq: tasks.seq,
+      registration: aircraft.registration,
+      sessions: sql<string>`(select json_group_array(json(${workSessions.data})) from ${workSessions}
+        where ${workSessions.taskId} = ${tasks.id} and +${isLive(workSessions)})`,
+    })
+    .from(tasks)
+    .leftJoin(aircraft, eq(aircraft.id, tasks.aircraftId))
+    .where(among(tasks.id, byId.keys()));
+
+  const facts = [];
+  const days = [];
+  const words = [];
+  for (const { id, seq, registration, sessions: sessionsJson } of stored) {
+    const task = byId.get(id);
+    if (!task || task.deleted) continue;
+    const sessions = JSON.parse(sessionsJson) as WorkSession[];
+    const worked = workDaysOf(task, sessions);
+    const startMs = Date.parse(task.startAt);
+    facts.push({
+      seq,
+      registration: registration ?? '',
+      category: task.category,
+      taskType: task.taskType,
+      ata: task.ataChapter,
+      status: task.status,
+      startMs,
+      createdMs: Date.parse(task.createdAt ?? task.updatedAt),
+      firstDay: worked[0]?.day ?? null,
+      lastDay: worked.at(-1)?.day ?? null,
+      hours: sumHours(worked),
+      workPackage: keyOrNull(task.workPackage),
+      serialOff: keyOrNull(task.serialOff),
+      serialOn: keyOrNull(task.serialOn),
+      digest: task.status === 'signed' ? signedDigest(task, sessions) : null,
+    });
+    days.push(...worked.map(({ day, hours }) => ({ day, startMs, seq, hours })));
+    words.push({ seq, words: foldedWords(SEARCHED_FIELDS.map((field) => task[field]).join(' ')).join(' ') });
+  }
+
+  await db.delete(taskFacts).where(
+    among(
+      taskFacts.seq,
+      stored.map((row) => row.seq),
+    ),
+  );
+  await insertRows(db, taskFacts, facts);
+  await insertRows(db, taskDays, days);
+  await insertRows(db, taskWords, words);
+}
+
+/** Carries a new or changed registration to the facts of those aircraft's tasks. */
+export async function indexRegistrations(db: Db, aircraftIds: Iterable<string>): Promise<void> {
+  await db.run(sql`
+    update ${taskFacts} set registration = ${aircraft.registration}
+    from ${aircraft} cross join ${tasks} on ${tasks.aircraftId} = ${aircraft.id}
+    where ${among(aircraft.id, aircraftIds)} and ${taskFacts.seq} = ${tasks.seq}
+      and ${taskFacts.registration} <> ${aircraft.registration}`);
+}
+
+/** Finds the signings of these tasks that still stand although the task no longer reads as signed. */
+export async function indexDisputes(db: Db, taskIds: readonly string[]): Promise<void> {
+  await db.delete(disputes).where(among(disputes.taskId, taskIds));
+  await db.run(sql`
+    insert into ${disputes} (sign_off_id, task_id)
+    select ${signOffs.id}, ${signOffs.taskId} from ${signOffs}
+    cross join ${tasks} on ${tasks.id} = ${signOffs.taskId}
+    left join ${taskFacts} on ${taskFacts.seq} = ${tasks.seq}
+    where ${among(signOffs.taskId, taskIds)} and ${signOffs.digest} is not null
+      and ${taskFacts.digest} is not ${signOffs.digest}
+      and not exists (
+        select 1 from ${signOffs} later, json_each(later.ends) ended
+        where later.task_id = ${signOffs.taskId} and ended.value = ${signOffs.id})`);
+}

@@ -1,0 +1,23 @@
+import { StorageError } from '@/lib/db/storageError';
+import { t } from '@/lib/i18n';
+
+/** Long enough for a reloaded page to let go. */
+const WAIT_MS = 1_500;
+
+let claimed = false;
+
+/** Only one tab can open the database. This one holds the lock until it closes. */
+export function claimStorage(): Promise<void> {
+  if (claimed) return Promise.resolve();
+  if (!window.isSecureContext) return Promise.reject(new StorageError(t('problems.storage.insecure')));
+  void navigator.storage.persist();
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('logbook', { signal: AbortSignal.timeout(WAIT_MS) }, () => {
+        claimed = true;
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new StorageError(t('problems.storage.otherTab'))));
+  });
+}

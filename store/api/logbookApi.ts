@@ -1,0 +1,47 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { Db } from '@/lib/db/sql';
+import type { Topic, Transaction } from '@/lib/db/transaction';
+import { fieldProblemsOf, messageOf, type FieldProblems } from '@/lib/domain/ruleError';
+import { ENTITIES } from '@/lib/domain/vocabulary';
+import { logbook } from '@/store/logbook';
+
+export interface Failure {
+  message: string;
+  fields: FieldProblems;
+}
+
+type Outcome<Result> = { data: Result } | { error: Failure };
+
+/** Each feature injects its endpoints. A commit invalidates the tags of the entities that it touched. */
+export const logbookApi = createApi({
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes: [...ENTITIES, 'device'],
+  keepUnusedDataFor: 20,
+  endpoints: () => ({}),
+});
+
+export const outcomeOf = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
+  work.then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: { message: messageOf(error), fields: fieldProblemsOf(error) } }),
+  );
+
+interface Endpoint<Argument, Result> {
+  queryFn: (argument: Argument) => Promise<Outcome<Result>>;
+}
+
+/** A query endpoint that refreshes when one of `topics` changes. For "nothing", return null. */
+export const reading = <Result, Argument = void>(
+  query: (db: Db, argument: Argument) => Promise<Result>,
+  ...topics: Topic[]
+): Endpoint<NoInfer<Argument>, NoInfer<Result>> & { providesTags: Topic[] } => ({
+  queryFn: (argument) => outcomeOf(logbook.read((db) => query(db, argument))),
+  providesTags: topics,
+});
+
+/** A mutation endpoint that runs in one transaction and resolves after its commit. */
+export const writing = <Result, Argument = void>(
+  change: (tx: Transaction, argument: Argument) => Promise<Result>,
+): Endpoint<NoInfer<Argument>, NoInfer<Result>> => ({
+  queryFn: (argument) => outcomeOf(logbook.write((tx) => change(tx, argument))),
+});

@@ -1,0 +1,19 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { logbookApi } from './api/logbookApi';
+import { logbook } from './logbook';
+import { preferencesSlice } from './preferencesSlice';
+
+export const store = configureStore({
+  reducer: {
+    [logbookApi.reducerPath]: logbookApi.reducer,
+    preferences: preferencesSlice.reducer,
+  },
+  // The development checks walk the whole cache on every action, which long lists cannot afford.
+  middleware: (defaults) =>
+    defaults({ serializableCheck: false, immutableCheck: false }).concat(logbookApi.middleware),
+});
+
+logbook.onCommit((topics) => store.dispatch(logbookApi.util.invalidateTags(topics)));
+
+export type RootState = ReturnType<typeof store.getState>;
+export type AppDispatch = typeof store.dispatch;
