@@ -1,0 +1,13 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { screenBoundary } from '@/components/shell/ScreenBoundary';
+import { useProfile } from '@/store/api/profileApi';
+
+// The browser's stack otherwise collapses the screens behind, and their lists lose their place.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+export default function LogbookLayout(): ReactNode {
+  if (!useProfile()) return <Redirect href="/onboarding" />;
+  return <Stack screenLayout={screenBoundary} screenOptions={{ headerShown: false, presentation }} />;
+}

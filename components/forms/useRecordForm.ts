@@ -1,0 +1,89 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { View } from 'react-native';
+import { fieldProblemsOf, messageOf } from '@/lib/domain/ruleError';
+
+export interface RecordForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /**
+   * Runs an action on the values, one at a time, so that a double tap saves once. A `RuleError`
+   * lands at its fields and any other failure above the buttons. Resolves with whether it worked.
+   */
+  submit: (action: (values: Values) => Promise<unknown>) => Promise<boolean>;
+  failure: string | undefined;
+  /** Counts refused submits, so that the screen can scroll to the first error each time. */
+  refusals: number;
+  /** The frames of the fields on screen. */
+  frames: Map<string, View>;
+}
+
+/** `check` throws a `RuleError` for bad values. While errors show, it reruns so that fixed ones clear. */
+export function useRecordForm<Values extends FieldValues>(
+  initial: Values,
+  check?: (values: Values) => unknown,
+): RecordForm<Values> {
+  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const [frames] = useState(() => new Map<string, View>());
+  const [failure, setFailure] = useState<string>();
+  const [refusals, setRefusals] = useState(0);
+  const busy = useRef(false);
+  const flagged = useRef(new Set<Path<Values>>());
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => {
+          if (flagged.current.size === 0 || !name) return;
+          const remaining = problemsIn(() => check?.(values));
+          for (const field of [...flagged.current].filter((each) => !remaining[each])) {
+            flagged.current.delete(field);
+            form.clearErrors(field);
+          }
+        },
+      }),
+    [form, check],
+  );
+
+  async function submit(action: (values: Values) => Promise<unknown>): Promise<boolean> {
+    if (busy.current) return false;
+    busy.current = true;
+    if (flagged.current.size > 0) form.clearErrors();
+    flagged.current.clear();
+    try {
+      await action(form.getValues());
+      setFailure(undefined);
+      return true;
+    } catch (error) {
+      const values = form.getValues();
+      const problems = Object.entries(fieldProblemsOf(error));
+      const placed = problems.filter(([field]) => (field.split('.')[0] ?? '') in values);
+      for (const [field, message] of placed) {
+        flagged.current.add(field as Path<Values>);
+        form.setError(field as Path<Values>, { message });
+      }
+      setFailure(placed.length > 0 && placed.length === problems.length ? undefined : messageOf(error));
+      setRefusals((count) => count + 1);
+      return false;
+    } finally {
+      busy.current = false;
+    }
+  }
+
+  return { form, submit, failure, refusals, frames };
+}
+
+function problemsIn(check: () => unknown): Record<string, string> {
+  try {
+    check();
+    return {};
+  } catch (error) {
+    return fieldProblemsOf(error);
+  }
+}

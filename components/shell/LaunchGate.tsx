@@ -1,0 +1,41 @@
+import { loadAsync } from 'expo-font';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ICON_FONT } from '@/components/ui/Icon';
+import { ErrorState } from '@/components/ui/States';
+import { CODE_FONT } from '@/lib/theme';
+import { useProfileQuery } from '@/store/api/profileApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { loadPreferences } from '@/store/preferencesSlice';
+
+const FONTS = {
+  ...ICON_FONT,
+  [CODE_FONT]:
+    require('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf') as number,
+};
+
+interface LaunchGateProps {
+  children: ReactNode;
+}
+
+/** Shows nothing until the settings are read and the logbook is open. One that fails to open is never taken as empty. */
+export function LaunchGate({ children }: LaunchGateProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const profile = useProfileQuery();
+  const loaded = useAppSelector((state) => state.preferences.loaded);
+  const loadFailure = useAppSelector((state) => state.preferences.loadFailure);
+  const [fontsSettled, setFontsSettled] = useState(false);
+
+  useEffect(() => {
+    void dispatch(loadPreferences());
+    // Without its fonts the app is plainer but whole.
+    void Promise.allSettled([loadAsync(FONTS)]).then(() => setFontsSettled(true));
+  }, [dispatch]);
+
+  if (loaded && fontsSettled && profile.data !== undefined) return children;
+  const error = profile.error ?? loadFailure;
+  if (!error) return null;
+  const retry = (): unknown => Promise.all([profile.refetch(), dispatch(loadPreferences())]);
+  return <ErrorState title={t('common.cannotOpen')} error={error} onRetry={retry} />;
+}

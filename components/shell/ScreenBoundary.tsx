@@ -1,0 +1,53 @@
+import { router, useIsFocused } from 'expo-router';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/States';
+import { messageOf } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
+
+interface BoundaryProps {
+  children: ReactNode;
+}
+
+interface CrashState {
+  cause?: string;
+}
+
+class CrashBoundary extends Component<BoundaryProps, CrashState> {
+  override state: CrashState = {};
+
+  static getDerivedStateFromError = (error: unknown): CrashState => ({ cause: messageOf(error) });
+
+  override render(): ReactNode {
+    const { cause } = this.state;
+    if (cause === undefined) return this.props.children;
+    return (
+      <EmptyState
+        icon="alert-circle"
+        hue="red"
+        title={t('common.crash.title')}
+        message={t('common.crash.message', { cause })}
+      >
+        <Button label={t('common.retry')} onPress={() => this.setState({ cause: undefined })} />
+        <Button kind="secondary" label={t('common.crash.home')} onPress={() => router.navigate('/')} />
+      </EmptyState>
+    );
+  }
+}
+
+/** In a browser a screen behind another keeps its layout and scroll position, but leaves the tab order. */
+function HiddenWhenBehind({ children }: BoundaryProps): ReactNode {
+  return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
+}
+
+/** A navigator's `screenLayout`: a crash stays within its screen. */
+export function screenBoundary({ children }: BoundaryProps): ReactElement {
+  const screen = <CrashBoundary>{children}</CrashBoundary>;
+  return Platform.OS === 'web' ? <HiddenWhenBehind>{screen}</HiddenWhenBehind> : screen;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  behind: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
+});

@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { readableWidth, space, themed, TOUCH, useColors } from '@/lib/theme';
+
+const TABS = [
+  { route: 'index', name: 'dashboard', icon: 'home' },
+  { route: 'tasks/index', name: 'tasks', icon: 'clipboard' },
+  { route: 'aircraft/index', name: 'aircraft', icon: 'airplane' },
+  { route: 'records/index', name: 'records', icon: 'ribbon' },
+  { route: 'more', name: 'more', icon: 'grid' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, name, icon }) => {
+          const selected = route === current;
+          const color = selected ? colors.action : colors.muted;
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+              {/* As in the system's own tab bars, five labels keep their size so that none is cut. */}
+              <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
+    tabs: { ...readableWidth, flexDirection: 'row' },
+    tab: {
+      flexGrow: 1,
+      minWidth: '18%',
+      minHeight: TOUCH + space.md,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+    },
+    label: { fontSize: 12, fontWeight: '600' },
+  }),
+);

@@ -1,0 +1,12 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { Category, Status } from '@/lib/domain/vocabulary';
+import type { Hue } from '@/lib/theme';
+
+/** Each category keeps one icon and colour everywhere. */
+export const CATEGORY_LOOKS: Record<Category, { icon: IconName; hue: Hue }> = {
+  Line: { icon: 'airplane', hue: 'blue' },
+  Base: { icon: 'construct', hue: 'purple' },
+  Component: { icon: 'cog', hue: 'teal' },
+};
+
+export const STATUS_HUES: Record<Status, Hue> = { draft: 'grey', completed: 'orange', signed: 'green' };

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH, type Hue } from '@/lib/theme';
+import { Card } from './Card';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  hue?: Hue;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** In place of the chevron. Put a control here only when the row itself has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+/** A card with an icon, a title and a line under it: a menu entry, a setting or a simple list item. */
+export function Row({ title, subtitle, icon, hue, leading, trailing, onPress, testID }: RowProps): ReactNode {
+  return (
+    <Card onPress={onPress} testID={testID} style={styles.row}>
+      {leading ?? (icon && <IconDisc name={icon} hue={hue} />)}
+      <View style={styles.words}>
+        <Txt variant="strong">{title}</Txt>
+        {!!subtitle && (
+          <Txt variant="small" tone="muted">
+            {subtitle}
+          </Txt>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={20} />)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH, paddingVertical: space.md },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { readableWidth, space, themed, TOUCH } from '@/lib/theme';
+import { IconButton } from './Button';
+import { Loaded, type QueryState } from './States';
+import { Txt } from './Txt';
+
+/** Leaves a screen, also one that a link opened with nothing behind it. */
+export function goBack(fallback = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export interface ScreenProps {
+  title: string;
+  /** A tab's own screen: no back button, and the tab bar takes the bottom inset. */
+  tab?: boolean;
+  /** Where Back leads when a link opened this screen. */
+  backTo?: string;
+  /** Buttons at the end of the title bar. */
+  actions?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, tab, backTo, actions, footer, children }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const bottomInset = { paddingBottom: tab ? 0 : bottom };
+  return (
+    <View role="main" style={[styles.screen, insets, !footer && bottomInset]}>
+      <View style={[styles.bar, !tab && styles.barWithBack]}>
+        {!tab && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />}
+        <Txt
+          variant={tab ? 'title' : 'heading'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Txt>
+        {actions}
+      </View>
+      <View style={styles.content}>{children}</View>
+      {!!footer && (
+        <View style={[styles.footer, bottomInset]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface LoadedScreenProps<Data> extends Pick<ScreenProps, 'title' | 'backTo'> {
+  query: QueryState<Data | null>;
+  /** Draws its own `Screen`. */
+  children: (data: Data) => ReactNode;
+}
+
+/** For a screen that needs its record first: until then it still has a title and a way back. */
+export function LoadedScreen<Data>({ query, children, ...screen }: LoadedScreenProps<Data>): ReactNode {
+  if (query.data !== undefined && query.data !== null) return children(query.data);
+  return (
+    <Screen {...screen}>
+      <Loaded query={query}>{children}</Loaded>
+    </Screen>
+  );
+}
+
+interface PageProps extends ScrollViewProps {
+  ref?: React.Ref<ScrollView>;
+}
+
+/** A screen's scrolling content, padded and evenly spaced. */
+export function Page({ contentContainerStyle, ...props }: PageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.page, contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    bar: {
+      ...readableWidth,
+      minHeight: TOUCH + space.lg,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs,
+      paddingHorizontal: space.lg,
+    },
+    barWithBack: { paddingStart: space.xs, paddingEnd: space.sm },
+    title: { flex: 1 },
+    content: { ...readableWidth, flex: 1 },
+    footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
+    footerContent: {
+      ...readableWidth,
+      gap: space.sm,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.sm,
+    },
+    page: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  }),
+);

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, themed, TOUCH } from '@/lib/theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Input } from './Input';
+
+const LONGEST_SEARCH = 200;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  testID?: string;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+  testID = 'field-search',
+}: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={LONGEST_SEARCH}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        testID={testID}
+        style={styles.input}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" size={20} />
+      </View>
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={t('common.clearField', { label })}
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    frame: { justifyContent: 'center', marginHorizontal: space.lg, marginVertical: space.xs },
+    input: { paddingStart: 40, paddingEnd: TOUCH, borderRadius: radius.card, borderColor: colors.divider },
+    icon: { position: 'absolute', start: space.md, pointerEvents: 'none' },
+    clear: { position: 'absolute', end: 0 },
+  }),
+);

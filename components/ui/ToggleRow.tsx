@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/lib/theme';
+import { Row, type RowProps } from './Row';
+import { Touchable } from './Touchable';
+
+interface ToggleRowProps extends Omit<RowProps, 'onPress' | 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, since the switch alone is too small for gloves. */
+export function ToggleRow({ value, onChange, disabled, testID, ...row }: ToggleRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={row.title}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      testID={testID}
+    >
+      <Row
+        {...row}
+        trailing={
+          <View
+            style={[
+              styles.track,
+              value && styles.on,
+              { backgroundColor: value ? colors.action : colors.outline },
+            ]}
+          >
+            <View style={[styles.thumb, { backgroundColor: colors.card }]} />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 52, padding: 3, borderRadius: 16, alignItems: 'flex-start' },
+  on: { alignItems: 'flex-end' },
+  thumb: { width: 26, height: 26, borderRadius: 13 },
+});
