@@ -75,5 +75,7 @@ module.exports = defineConfig([
   {
     files: ['*.js', '{scripts,plugins,bin,bench,tests}/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Nothing here is bundled, and Jest's mock factories can only require.
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

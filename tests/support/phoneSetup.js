@@ -1,3 +1,32 @@
+require('react-native-gesture-handler/jestSetup');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+// The native module's async API over real SQLite, so that the app's own connection code runs.
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const { exec, rows } = require('./sqlite').openConnection();
+    return {
+      execAsync: exec,
+      prepareAsync: async (statement) => ({
+        async executeForRawResultAsync(parameters) {
+          const found = await rows(statement, parameters);
+          return { getAllAsync: async () => found };
+        },
+        finalizeAsync: async () => undefined,
+      }),
+    };
+  },
+}));
+
+// Nothing is laid out under Jest, so the list is told that it has a phone's size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));

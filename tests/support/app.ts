@@ -1,0 +1,54 @@
+import { test as base, expect } from '@playwright/test';
+import { installDatabase, withDatabaseFile } from './browserDatabase';
+
+export { expect };
+
+const PROFILE = { name: 'Test Engineer', role: 'technician', licenceNumber: 'UK.66.123456A' };
+
+/** Drives the app as a user does. Screens behind the current one stay in the page, hidden, so all of this looks only at what is visible. */
+export function driver(page) {
+  const shown = (locator) => locator.filter({ visible: true });
+  const app = {
+    page,
+    byId: (id) => shown(page.getByTestId(id)),
+    field: (name) => app.byId(`field-${name}`),
+    error: (name) => app.byId(`error-${name}`),
+    rows: () => app.byId(/^row-/),
+    text: (text, options) => shown(page.getByText(text, options)),
+    /** With a dialog open, its button is the last. */
+    button: (name) => page.getByRole('button', { name, exact: true }).last(),
+    tap: (name) => app.button(name).tap(),
+    tab: (name) => page.getByRole('tab', { name, exact: true }).tap(),
+    choose: (value) => app.byId(`option-${value}`).tap(),
+    async fill(values) {
+      for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
+    },
+    /** A first run, through onboarding. */
+    async onboard(name = PROFILE.name) {
+      await page.goto('/');
+      await app.fill({ name });
+      await app.tap('Get started');
+      await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
+    },
+    /** Opens `path` on a logbook that holds these records, given by entity name, and a profile. */
+    async start(records = {}, path = '/') {
+      await page.goto('/');
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      await withDatabaseFile({ profile: [PROFILE], ...records }, (file) => installDatabase(page, file));
+      await page.goto(path);
+    },
+    /** Saves a picture to look at, under .output/screens. */
+    picture: (name) => page.screenshot({ path: `.output/screens/${name}.png` }),
+  };
+  return app;
+}
+
+/** Any test fails on an uncaught error in the page. */
+export const test = base.extend({
+  app: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await provide(driver(page));
+    expect(errors).toEqual([]);
+  },
+});
