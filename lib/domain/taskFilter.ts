@@ -1,4 +1,4 @@
-import { shiftDay } from './time';
+import { shiftDay, type DaySpan } from './time';
 import {
   CATEGORIES,
   STATUSES,
@@ -33,7 +33,7 @@ export interface TaskListing {
 }
 
 /** The last `days` days, today included. */
-export const lastDays = (days: number, today: string): Pick<TaskFilter, 'from' | 'to'> => ({
+export const lastDays = (days: number, today: string): DaySpan => ({
   from: shiftDay(today, 1 - days),
   to: today,
 });

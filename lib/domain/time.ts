@@ -17,6 +17,9 @@ const asUtc = (wall: string): number => Date.parse(`${wall}:00Z`);
 const utcWall = (instant: number): string => new Date(instant).toISOString().slice(0, 16);
 const deviceOffset = (instant: number): number => -Math.round(new Date(instant).getTimezoneOffset());
 
+/** Both days are included. */
+export type DaySpan = Record<'from' | 'to', string>;
+
 export const dayOf = (time: string): string => time.slice(0, 10);
 export const wallOf = (moment: string): string => moment.slice(0, 16);
 export const clockOf = (time: string): string => time.slice(11, 16);

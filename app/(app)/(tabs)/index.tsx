@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstAircraft } from '@/components/dashboard/FirstAircraft';
+import { Greeting } from '@/components/dashboard/Greeting';
+import { QuickActions } from '@/components/dashboard/QuickActions';
+import { RecentTasks } from '@/components/dashboard/RecentTasks';
 import { Page, Screen } from '@/components/ui/Screen';
+import { useLoggedWorkQuery } from '@/store/api/analyticsApi';
 
 export default function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
+  const { data: logged } = useLoggedWorkQuery();
+  const empty = logged && !logged.aircraft && !logged.tasks;
   return (
-    <Screen tab title={t('common.tabs.dashboard')}>
-      <Page />
+    <Screen tab title={t('common.tabs.dashboard')} footer={<QuickActions />}>
+      <Page>
+        <Greeting />
+        {empty ? <FirstAircraft /> : <RecentTasks />}
+      </Page>
     </Screen>
   );
 }

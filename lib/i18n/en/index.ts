@@ -1,5 +1,7 @@
 export { common } from './common';
 
+export { dashboard } from './dashboard';
+
 export { problems } from './problems';
 
 export { terms } from './terms';

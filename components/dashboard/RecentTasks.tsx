@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
+import { Line } from '@/components/ui/Line';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { ErrorState } from '@/components/ui/States';
+import { StatTile } from '@/components/ui/StatTile';
+import { useToday } from '@/components/ui/useToday';
+import { lastDays } from '@/lib/domain/taskFilter';
+import { CATEGORIES } from '@/lib/domain/vocabulary';
+import { useCategoryCountsQuery } from '@/store/api/analyticsApi';
+
+const DAYS = 30;
+
+export function RecentTasks(): ReactNode {
+  const { t } = useTranslation();
+  const range = lastDays(DAYS, useToday());
+  const { data: counts, error, refetch } = useCategoryCountsQuery(range);
+  return (
+    <>
+      <SectionLabel>{t('dashboard.recentTasks', { days: DAYS })}</SectionLabel>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Line aria-busy={!counts}>
+          {CATEGORIES.map((category) => (
+            <StatTile
+              key={category}
+              {...CATEGORY_LOOKS[category]}
+              label={t(`terms.category.${category}`)}
+              value={counts ? (counts[category] ?? 0) : '–'}
+              onPress={() => router.navigate({ pathname: '/tasks', params: { category, ...range } })}
+              testID={`tile-${category}`}
+            />
+          ))}
+        </Line>
+      )}
+    </>
+  );
+}
