@@ -1,0 +1,82 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { t } from '@/lib/i18n';
+import { radius, space, themed, TOUCH } from '@/lib/theme';
+import { createRowController, type RowMotion, type RowRecord } from './rowController';
+import { Fold, SwipeBackdrop } from './SwipeBackdrop';
+import { useSwipeGesture, type SwipeAction } from './useSwipeGesture';
+
+export interface SwipeRowProps extends RowRecord {
+  children: ReactNode;
+}
+
+const SCREEN_READER_ACTIONS = (['edit', 'delete'] as const).map((name) => ({
+  name,
+  label: t(`common.${name}`),
+}));
+
+/** A list's card: tap to open, swipe right to edit, swipe left to delete, or use its menu. */
+export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const [lastMotion, setMotion] = useState<RowMotion>();
+  const [row] = useState(() => createRowController(record, offset, setMotion));
+  useLayoutEffect(() => row.show(record));
+  useLayoutEffect(() => row.reset, [row, record.id]);
+  const gesture = useSwipeGesture(offset, row);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  const motion = lastMotion?.id === record.id ? lastMotion : undefined;
+  const foldsFrom = motion?.foldsFrom;
+  const folded = foldsFrom !== undefined;
+  return (
+    <View collapsable={false} style={motion && styles.clipped}>
+      {folded ? <Fold height={foldsFrom} /> : motion && <SwipeBackdrop offset={offset} onHeight={row.onHeight} />}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.slider, sliding, folded && styles.gone]}>
+          <Card
+            testID={`row-${record.id}`}
+            onPress={row.onTap}
+            accessibilityActions={SCREEN_READER_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as SwipeAction)}
+            style={styles.card}
+          >
+            {children}
+          </Card>
+          <Touchable aria-label={t('swipe.menu', { name: record.name })} onPress={row.onMenu} style={styles.menu}>
+            <Icon name="ellipsis-vertical" size={20} />
+          </Touchable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    clipped: { overflow: 'hidden' },
+    // Opaque, so that the action does not show through a pressed card.
+    slider: {
+      marginHorizontal: space.lg,
+      marginBottom: space.md,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+    },
+    gone: { display: 'none' },
+    card: { paddingEnd: TOUCH },
+    menu: {
+      position: 'absolute',
+      top: space.xs,
+      end: 0,
+      width: TOUCH,
+      height: TOUCH,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  }),
+);

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+export const FOLD_MS = 180;
+
+let foldEndsAt = 0;
+
+export function startFold(): void {
+  foldEndsAt = Date.now() + FOLD_MS;
+}
+
+const foldTimeLeft = (): number => Math.max(0, foldEndsAt - Date.now());
+
+/** A list's data, held back while a row folds: a delete commits sooner than the eye can follow it. */
+export function useAfterFold<Data>(data: Data): Data {
+  const [shown, setShown] = useState(data);
+  if (shown !== data && foldTimeLeft() === 0) setShown(data);
+  useEffect(() => {
+    if (shown === data) return undefined;
+    const timer = setTimeout(() => setShown(data), foldTimeLeft());
+    return () => clearTimeout(timer);
+  }, [shown, data]);
+  return shown;
+}
