@@ -36,7 +36,11 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
   const folded = foldsFrom !== undefined;
   return (
     <View collapsable={false} style={motion && styles.clipped}>
-      {folded ? <Fold height={foldsFrom} /> : motion && <SwipeBackdrop offset={offset} onHeight={row.onHeight} />}
+      {folded ? (
+        <Fold height={foldsFrom} />
+      ) : (
+        motion && <SwipeBackdrop offset={offset} onHeight={row.onHeight} />
+      )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.slider, sliding, folded && styles.gone]}>
           <Card
@@ -48,7 +52,11 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
           >
             {children}
           </Card>
-          <Touchable aria-label={t('swipe.menu', { name: record.name })} onPress={row.onMenu} style={styles.menu}>
+          <Touchable
+            aria-label={t('swipe.menu', { name: record.name })}
+            onPress={row.onMenu}
+            style={styles.menu}
+          >
             <Icon name="ellipsis-vertical" size={20} />
           </Touchable>
         </Animated.View>

@@ -113,7 +113,8 @@ export function createRowController(
     onRelease(released) {
       const action = grabbedId === shown.id ? released : undefined;
       grabbedId = undefined;
-      if (action === 'delete' || state === 'deleting') offset.set(withTiming(HELD_OPEN, { duration: RETURN_MS }));
+      if (action === 'delete' || state === 'deleting')
+        offset.set(withTiming(HELD_OPEN, { duration: RETURN_MS }));
       else springBack(shown);
       perform(action);
     },

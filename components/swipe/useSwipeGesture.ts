@@ -30,7 +30,10 @@ export interface SwipeListener {
 }
 
 /** Moves `offset` with the finger on the UI thread. The listener must keep its identity. */
-export function useSwipeGesture(offset: SharedValue<number>, { onGrab, onRelease }: SwipeListener): PanGesture {
+export function useSwipeGesture(
+  offset: SharedValue<number>,
+  { onGrab, onRelease }: SwipeListener,
+): PanGesture {
   return useMemo(
     () =>
       Gesture.Pan()

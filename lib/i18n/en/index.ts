@@ -14,3 +14,4 @@ export { scan } from './scan';
 export { onboarding } from './onboarding';
 
 export { aircraft } from './aircraft';
+export { swipe } from './swipe';
