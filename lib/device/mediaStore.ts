@@ -4,6 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isMediaId, MEDIA_HEADER_BYTES, mediaTypeOf, type MediaType } from '@/lib/domain/media';
 import { t } from '@/lib/i18n';
 
+import { mediaArrived } from './mediaArrivals';
 import { checkStorable } from './mediaChecks';
 
 const folder = (): Directory => new Directory(Paths.document, 'media');
@@ -29,6 +30,7 @@ export async function writeMedia(id: string, bytes: Uint8Array): Promise<void> {
     if (leftover.exists) leftover.delete();
     throw new Error(t('media.notStored'), { cause });
   }
+  mediaArrived(id);
 }
 
 /** Null when the file is not on this device. */

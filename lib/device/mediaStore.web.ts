@@ -1,6 +1,7 @@
 import { MEDIA_HEADER_BYTES, mediaTypeOf, type MediaType } from '@/lib/domain/media';
 import { t } from '@/lib/i18n';
 
+import { mediaArrived } from './mediaArrivals';
 import { checkStorable } from './mediaChecks';
 
 const FILES = 'files';
@@ -51,6 +52,7 @@ export async function writeMedia(id: string, bytes: Uint8Array): Promise<void> {
     throw new Error(t('media.notStored'), { cause });
   }
   forgetUrl(id);
+  mediaArrived(id);
 }
 
 export async function readMedia(id: string): Promise<Uint8Array<ArrayBuffer> | null> {

@@ -1,0 +1,109 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
+import { announceFailure } from '@/components/ui/toasts';
+import { Touchable } from '@/components/ui/Touchable';
+import { Txt } from '@/components/ui/Txt';
+import { openPdf } from '@/lib/device/openPdf';
+import { radius, themed } from '@/lib/theme';
+import { ImageViewer } from './ImageViewer';
+import { useStoredFile } from './useStoredFile';
+
+interface AttachmentStripProps {
+  uris: readonly string[];
+  /** Puts a Remove button beside each. */
+  onRemove?: (uri: string) => void;
+}
+
+/** Thumbnails that open their image or PDF. It draws nothing when there are none. */
+export function AttachmentStrip({ uris, onRemove }: AttachmentStripProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (uris.length === 0) return null;
+  return (
+    <Line>
+      {[...new Set(uris)].map((uri, index) => (
+        <View key={uri} style={styles.attachment}>
+          <Thumbnail uri={uri} number={index + 1} />
+          {onRemove && (
+            <IconButton
+              icon="trash-outline"
+              label={t('media.remove', { number: index + 1 })}
+              onPress={() => onRemove(uri)}
+            />
+          )}
+        </View>
+      ))}
+    </Line>
+  );
+}
+
+interface ThumbnailProps {
+  uri: string;
+  number: number;
+}
+
+function Thumbnail({ uri, number }: ThumbnailProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const file = useStoredFile(uri);
+  const [viewing, setViewing] = useState(false);
+
+  function open(): void {
+    if (file === null) announceFailure(t('media.missing'));
+    else if (file?.isPdf) openPdf(file.id).catch(announceFailure);
+    else setViewing(true);
+  }
+
+  return (
+    <>
+      <Touchable aria-label={t('media.open', { number })} onPress={open} style={styles.thumbnail}>
+        <Icon name={file === null ? 'cloud-offline' : file?.isPdf ? 'document-text' : 'image'} size={28} />
+        {(file === null || file?.isPdf) && (
+          <Txt variant="caption" tone="muted" numberOfLines={1}>
+            {t(file ? 'media.pdf' : 'media.absent')}
+          </Txt>
+        )}
+        {file && !file.isPdf && (
+          <Image
+            source={file.uri}
+            cachePolicy="memory"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Touchable>
+      {viewing && file && (
+        <ImageViewer
+          title={t('media.attachment', { number })}
+          uri={file.uri}
+          onClose={() => setViewing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    attachment: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      overflow: 'hidden',
+      borderRadius: radius.field,
+      borderWidth: 1,
+      borderColor: colors.divider,
+    },
+    thumbnail: {
+      width: 88,
+      height: 88,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.grey.tint,
+    },
+  }),
+);

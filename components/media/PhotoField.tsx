@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, type FieldProps } from '@/components/forms/FieldFrame';
+import { useField } from '@/components/forms/FormScope';
+import { Button } from '@/components/ui/Button';
+import { Line } from '@/components/ui/Line';
+import { Avatar } from './Avatar';
+import { PickButtons } from './PickButtons';
+import { useFilePicker } from './useFilePicker';
+
+/** It only ever shows as an avatar, and lists decode many of them. */
+const LONGEST_SIDE = 640;
+
+interface PhotoFieldProps extends FieldProps {
+  initials: string;
+}
+
+/** The form value is a `media:` reference, or ''. */
+export function PhotoField({ initials, ...frame }: PhotoFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange, error } = useField(frame.name);
+  const picker = useFilePicker({
+    name: frame.name,
+    longestSide: LONGEST_SIDE,
+    multiple: false,
+    onPicked: ([ref = '']) => onChange(ref),
+  });
+  return (
+    <FieldFrame {...frame} error={picker.problem ?? error}>
+      <Line>
+        <Avatar uri={value} initials={initials} size={72} />
+        {!!value && <Button kind="quiet" label={t('media.removePhoto')} onPress={() => onChange('')} />}
+      </Line>
+      <PickButtons picker={picker} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/Button';
+import { Line } from '@/components/ui/Line';
+import { Notice } from '@/components/ui/Notice';
+import { canOpenSystemSettings, openSystemSettings } from '@/lib/device/systemSettings';
+import { space, useColors } from '@/lib/theme';
+import type { FilePicker } from './useFilePicker';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera', label: 'media.takePhoto' },
+  { source: 'library', icon: 'images', label: 'media.chooseImage' },
+  { source: 'pdf', icon: 'document-attach', label: 'media.addPdf' },
+] as const;
+
+interface PickButtonsProps {
+  picker: FilePicker;
+  allowPdf?: boolean;
+}
+
+export function PickButtons({ picker: { pick, busy, denied }, allowPdf }: PickButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={styles.stack}>
+      <Line>
+        {SOURCES.filter(({ source }) => allowPdf || source !== 'pdf').map(({ source, icon, label }) => (
+          <Chip
+            key={source}
+            role="button"
+            icon={icon}
+            label={t(label)}
+            disabled={busy}
+            onPress={() => pick(source)}
+          />
+        ))}
+        {busy && <ActivityIndicator aria-label={t('media.adding')} color={colors.action} />}
+      </Line>
+      {denied && (
+        <Notice hue="orange" message={t('media.cameraDenied')}>
+          {canOpenSystemSettings && (
+            <Button kind="quiet" label={t('media.openSettings')} onPress={() => void openSystemSettings()} />
+          )}
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.sm, paddingTop: space.xs },
+});
