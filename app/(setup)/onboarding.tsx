@@ -2,28 +2,31 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { TextField } from '@/components/forms/TextField';
 import { useRecordForm } from '@/components/forms/useRecordForm';
+import { ProfileFields } from '@/components/settings/ProfileFields';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { profileValues, readProfile } from '@/lib/domain/profileForm';
 import { useProfile, useSaveProfileMutation } from '@/store/api/profileApi';
 
 export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const editor = useRecordForm({ name: '' });
+  const editor = useRecordForm(profileValues(), readProfile);
   const [saveProfile] = useSaveProfileMutation();
   if (useProfile()) return <Redirect href="/" />;
-  const start = (): void => void editor.submit(({ name }) => saveProfile({ name: name.trim() }).unwrap());
+  const start = (): void => void editor.submit((values) => saveProfile(readProfile(values)).unwrap());
   return (
     <FormScreen
-      tab
+      first
       of={editor}
       title={t('onboarding.title')}
       buttons={<Button grow label={t('onboarding.start')} onPress={start} />}
     >
-      <Card>
-        <TextField name="name" label={t('onboarding.name')} />
-      </Card>
+      <Txt tone="muted">{t('onboarding.intro')}</Txt>
+      <ProfileFields />
+
+      <SectionLabel>{t('onboarding.offers')}</SectionLabel>
     </FormScreen>
   );
 }

@@ -18,6 +18,8 @@ export interface ScreenProps {
   title: string;
   /** A tab's own screen: no back button, and the tab bar takes the bottom inset. */
   tab?: boolean;
+  /** Has nothing behind it, so no back button. */
+  first?: boolean;
   /** Where Back leads when a link opened this screen. */
   backTo?: string;
   /** Buttons at the end of the title bar. */
@@ -27,7 +29,15 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, tab, backTo, actions, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  tab,
+  first = tab,
+  backTo,
+  actions,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -35,10 +45,10 @@ export function Screen({ title, tab, backTo, actions, footer, children }: Screen
   const bottomInset = { paddingBottom: tab ? 0 : bottom };
   return (
     <View role="main" style={[styles.screen, insets, !footer && bottomInset]}>
-      <View style={[styles.bar, !tab && styles.barWithBack]}>
-        {!tab && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />}
+      <View style={[styles.bar, !first && styles.barWithBack]}>
+        {!first && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />}
         <Txt
-          variant={tab ? 'title' : 'heading'}
+          variant={first ? 'title' : 'heading'}
           role="heading"
           aria-level={1}
           numberOfLines={2}

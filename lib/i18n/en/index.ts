@@ -9,6 +9,7 @@ export { terms } from './terms';
 export { media } from './media';
 
 export { lock } from './lock';
+export { settings } from './settings';
 
 export { scan } from './scan';
 export { onboarding } from './onboarding';

@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
+import { Row } from '@/components/ui/Row';
+import { Page, Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')} backTo="/more">
+      <Page>
+        <SectionLabel>{t('settings.profile')}</SectionLabel>
+        <ProfileRow />
+
+        <SectionLabel>{t('settings.reminders')}</SectionLabel>
+        <ReminderDaysRow />
+
+        <SectionLabel>{t('settings.about')}</SectionLabel>
+        <Row
+          icon="information-circle"
+          hue="grey"
+          title={t('common.appName')}
+          subtitle={t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+        />
+      </Page>
+    </Screen>
+  );
+}

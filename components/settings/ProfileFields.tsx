@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { useField } from '@/components/forms/FormScope';
+import { TextField } from '@/components/forms/TextField';
+import { PhotoField } from '@/components/media/PhotoField';
+import { Card } from '@/components/ui/Card';
+import { initialsOf } from '@/lib/domain/text';
+import { ROLES } from '@/lib/domain/vocabulary';
+
+export function ProfileFields(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <TextField name="name" label={t('settings.name')} autoCapitalize="words" autoComplete="name" />
+      <ChoiceField
+        name="role"
+        label={t('settings.role')}
+        hint={t('settings.roleHint')}
+        choices={ROLES.map((value) => ({ value, label: t(`terms.role.${value}`) }))}
+      />
+      <TextField
+        name="licenceNumber"
+        label={t('settings.licenceNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ProfilePhotoField />
+    </Card>
+  );
+}
+
+/** Apart from the rest, so that typing the name redraws only the initials. */
+function ProfilePhotoField(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PhotoField name="photoUri" label={t('settings.photo')} initials={initialsOf(useField('name').value)} />
+  );
+}
