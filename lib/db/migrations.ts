@@ -81,6 +81,9 @@ export const MIGRATIONS: readonly string[] = [
     primary key (entity, id)
   ) without rowid;
 
+  create table sync_media (id text primary key, state text not null, is_on_server integer not null default 0, refusal text);
+  create index sync_media_by_state on sync_media (state, refusal);
+
   create table lost_edits (
     seq integer primary key, entity text not null, id text not null, lost_at integer not null, data text not null
   );

@@ -99,6 +99,14 @@ export const syncQueue = sqliteTable('sync_queue', {
   rejection: text('rejection'),
 });
 
+/** Each file that a synced record names. A waiting one goes up if it is here, and comes down if not. */
+export const syncMedia = sqliteTable('sync_media', {
+  id: text('id').notNull(),
+  state: text('state').$type<'waiting' | 'done' | 'missing' | 'refused'>().notNull(),
+  isOnServer: integer('is_on_server', { mode: 'boolean' }).notNull().default(false),
+  refusal: text('refusal'),
+});
+
 /** Edits made here that lost to another device's before they were sent. */
 export const lostEdits = sqliteTable('lost_edits', {
   ...recordKey(),

@@ -31,8 +31,13 @@ export class FormReading {
     } catch (error) {
       schemaProblems = fieldProblemsOf(error);
     }
-    const problems = { ...schemaProblems, ...this.problems };
-    if (Object.keys(problems).length > 0) throw new RuleError(problems);
+    this.finish(schemaProblems);
     return fields as Edit<E>;
+  }
+
+  /** Throws if any field was refused. For a form that is no record. */
+  finish(others: FieldProblems = {}): void {
+    const problems = { ...others, ...this.problems };
+    if (Object.keys(problems).length > 0) throw new RuleError(problems);
   }
 }
