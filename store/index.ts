@@ -2,11 +2,13 @@ import { configureStore } from '@reduxjs/toolkit';
 import { logbookApi } from './api/logbookApi';
 import { logbook } from './logbook';
 import { preferencesSlice } from './preferencesSlice';
+import { syncSlice } from './syncSlice';
 
 export const store = configureStore({
   reducer: {
     [logbookApi.reducerPath]: logbookApi.reducer,
     preferences: preferencesSlice.reducer,
+    sync: syncSlice.reducer,
   },
   // The development checks walk the whole cache on every action, which long lists cannot afford.
   middleware: (defaults) =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { ProfileFields } from '@/components/settings/ProfileFields';
+import { SyncToggle } from '@/components/sync/SyncToggle';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Txt } from '@/components/ui/Txt';
@@ -27,6 +28,7 @@ export default function OnboardingScreen(): ReactNode {
       <ProfileFields />
 
       <SectionLabel>{t('onboarding.offers')}</SectionLabel>
+      <SyncToggle asOffer />
     </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import { FirstAircraft } from '@/components/dashboard/FirstAircraft';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { QuickActions } from '@/components/dashboard/QuickActions';
 import { RecentTasks } from '@/components/dashboard/RecentTasks';
+import { SyncPill } from '@/components/sync/SyncPill';
 import { Page, Screen } from '@/components/ui/Screen';
 import { useLoggedWorkQuery } from '@/store/api/analyticsApi';
 
@@ -12,7 +13,7 @@ export default function DashboardScreen(): ReactNode {
   const { data: logged } = useLoggedWorkQuery();
   const empty = logged && !logged.aircraft && !logged.tasks;
   return (
-    <Screen tab title={t('common.tabs.dashboard')} footer={<QuickActions />}>
+    <Screen tab title={t('common.tabs.dashboard')} actions={<SyncPill />} footer={<QuickActions />}>
       <Page>
         <Greeting />
         {empty ? <FirstAircraft /> : <RecentTasks />}

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
+import { SyncSection } from '@/components/sync/SyncSection';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -16,6 +17,9 @@ export default function SettingsScreen(): ReactNode {
 
         <SectionLabel>{t('settings.reminders')}</SectionLabel>
         <ReminderDaysRow />
+
+        <SectionLabel>{t('sync.title')}</SectionLabel>
+        <SyncSection />
 
         <SectionLabel>{t('settings.about')}</SectionLabel>
         <Row

@@ -16,3 +16,5 @@ export { onboarding } from './onboarding';
 
 export { aircraft } from './aircraft';
 export { swipe } from './swipe';
+
+export { sync } from './sync';

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact, Facts } from '@/components/ui/Fact';
+import { Line } from '@/components/ui/Line';
+import { announce, announceFailure } from '@/components/ui/toasts';
+import { Txt } from '@/components/ui/Txt';
+import { statusOf, type SyncFacts } from '@/lib/sync/status';
+import { changeAccount, retrySync } from '@/store/syncControl';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SyncNotices } from './SyncNotices';
+import { StatusPill } from './SyncPill';
+
+interface AccountCardProps {
+  facts: SyncFacts;
+}
+
+export function AccountCard({ facts }: AccountCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Line spread>
+        <Txt variant="strong">{t('sync.status.title')}</Txt>
+        <StatusPill facts={facts} />
+      </Line>
+      {facts.isSignedIn ? <SignedIn facts={facts} /> : <SignedOut />}
+    </Card>
+  );
+}
+
+function SignedOut(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Txt variant="small" tone="muted">
+        {t('sync.signedOutHint')}
+      </Txt>
+      <Line>
+        <Button grow label={t('sync.account.signIn')} onPress={() => router.push('/settings/account')} />
+        <Button
+          grow
+          kind="secondary"
+          label={t('sync.account.create')}
+          onPress={() => router.push('/settings/account?mode=create')}
+        />
+      </Line>
+    </>
+  );
+}
+
+function SignedIn({ facts }: AccountCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { email = '', server } = facts.account ?? {};
+  const signOut = (): void =>
+    void changeAccount((engine) => engine.signOut()).then(
+      () => announce(t('sync.account.signedOut')),
+      announceFailure,
+    );
+  return (
+    <>
+      <Facts>
+        <Fact label={t('sync.account.email')} value={email} />
+        <Fact label={t('sync.account.server')} value={server} />
+      </Facts>
+      <SyncNotices facts={facts} />
+      <Line>
+        {statusOf(facts).kind === 'error' ? (
+          <Button grow label={t('sync.retry')} onPress={retrySync} />
+        ) : (
+          <Button grow kind="secondary" label={t('sync.syncNow')} onPress={retrySync} />
+        )}
+        <Button grow kind="secondary" label={t('sync.account.signOut')} onPress={signOut} />
+      </Line>
+      <Button kind="quiet" label={t('sync.account.delete')} onPress={() => setIsDeleting(true)} />
+      {isDeleting && <DeleteAccountSheet email={email} onClose={() => setIsDeleting(false)} />}
+    </>
+  );
+}

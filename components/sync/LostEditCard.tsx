@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirmDelete } from '@/components/ui/dialogs';
+import { Fact, Facts } from '@/components/ui/Fact';
+import { Line } from '@/components/ui/Line';
+import { announce, announceFailure } from '@/components/ui/toasts';
+import { Txt } from '@/components/ui/Txt';
+import { formatMoment, wallAt } from '@/lib/domain/time';
+import type { LostEdit } from '@/lib/sync/lostEdits';
+import { differences, recordTitle, type NamesById } from '@/lib/sync/recordWords';
+import { useDiscardLostEditMutation, useRestoreLostEditMutation } from '@/store/api/lostEditsApi';
+
+interface LostEditCardProps {
+  edit: LostEdit;
+  names: NamesById;
+}
+
+export function LostEditCard({ edit: { seq, entity, lost, current }, names }: LostEditCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [restoreEdit, { isLoading }] = useRestoreLostEditMutation();
+  const [discardEdit] = useDiscardLostEditMutation();
+  const changed = differences(lost, current, names);
+
+  async function restore(): Promise<void> {
+    await restoreEdit(seq).unwrap();
+    announce(t('sync.lostEdits.restored'));
+  }
+
+  async function discard(): Promise<void> {
+    if (await confirmDelete(t('sync.lostEdits.discardTitle'), t('sync.lostEdits.discardMessage'))) {
+      await discardEdit(seq).unwrap();
+    }
+  }
+
+  return (
+    <Card testID={`row-${lost.id}`}>
+      <Txt variant="strong">{recordTitle(entity, lost)}</Txt>
+      <Txt variant="small" tone="muted">
+        {t('sync.lostEdits.editedAt', { time: formatMoment(wallAt(Date.parse(lost.updatedAt))) })}
+      </Txt>
+      {changed.length === 0 && <Txt>{t('sync.lostEdits.same')}</Txt>}
+      {changed.map(({ label, ...values }) => (
+        <Facts key={label}>
+          <Fact label={t('sync.lostEdits.yours', { label })} value={values.lost} />
+          <Fact label={t('sync.lostEdits.now', { label })} value={values.current} />
+        </Facts>
+      ))}
+      <Line>
+        <Button
+          grow
+          kind="secondary"
+          label={t('common.delete')}
+          onPress={() => discard().catch(announceFailure)}
+        />
+        <Button
+          grow
+          label={t('sync.lostEdits.restore')}
+          disabled={isLoading}
+          onPress={() => restore().catch(announceFailure)}
+        />
+      </Line>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Row';
+import { useLostEditCountQuery } from '@/store/api/lostEditsApi';
+import { useAppSelector } from '@/store/hooks';
+import { AccountCard } from './AccountCard';
+import { SyncToggle } from './SyncToggle';
+
+export function SyncSection(): ReactNode {
+  const { t } = useTranslation();
+  const facts = useAppSelector((state) => state.sync.facts);
+  const { data: count = 0 } = useLostEditCountQuery();
+  return (
+    <>
+      <SyncToggle />
+      {facts && <AccountCard facts={facts} />}
+      {count > 0 && (
+        <Row
+          icon="git-compare"
+          hue="orange"
+          title={t('sync.lostEdits.title')}
+          subtitle={t('sync.lostEdits.count', { count })}
+          onPress={() => router.push('/settings/overwritten')}
+          testID="open-overwritten"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** Empty unless the build sets a server. */
+export const suggestedServer = (): string => process.env.EXPO_PUBLIC_SYNC_SERVER ?? '';

@@ -1,0 +1,48 @@
+import { FormReading } from '@/lib/domain/formReading';
+import { RuleError } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
+import type { AccountName } from './link';
+import {
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  passwordSchema,
+} from './protocol';
+import { readServerAddress } from './serverAddress';
+
+export interface AccountForm extends AccountName {
+  password: string;
+}
+
+export interface SignInRequest extends AccountForm {
+  isNewAccount: boolean;
+}
+
+function refuse(message: string): never {
+  throw new RuleError(message);
+}
+
+/** Checks the form by the server's own schemas. */
+export function readAccountForm(form: AccountForm, isNewAccount: boolean): SignInRequest {
+  const reading = new FormReading();
+  const badPassword = isNewAccount
+    ? t('sync.problems.passwordLength', { least: MIN_PASSWORD_LENGTH, most: MAX_PASSWORD_LENGTH })
+    : t('sync.problems.passwordRequired');
+  const request = {
+    server: reading.field('server', () => readServerAddress(form.server)),
+    email: reading.field(
+      'email',
+      () => emailSchema.safeParse(form.email).data ?? refuse(t('sync.problems.badEmail')),
+    ),
+    password: reading.field(
+      'password',
+      () =>
+        (isNewAccount ? newPasswordSchema : passwordSchema).safeParse(form.password).data ??
+        refuse(badPassword),
+    ),
+    isNewAccount,
+  };
+  reading.finish();
+  return request as SignInRequest;
+}

@@ -1,0 +1,143 @@
+import type { AxiosAdapter } from 'axios';
+import type { Logbook } from '@/lib/db/logbook';
+import { RuleError } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
+import type { SignInRequest } from './accountForm';
+import { SyncClient } from './client';
+import { isRefusal } from './failure';
+import { adoptForeignRecords } from './incoming';
+import { isSameAccount, readLink, type Link } from './link';
+import { retryMedia, type MediaStore } from './media';
+import { retryRejected } from './queue';
+import { runRound, startAfresh } from './round';
+
+export interface TokenStore {
+  readToken: () => Promise<string | null>;
+  saveToken: (token: string) => Promise<void>;
+  dropToken: () => Promise<void>;
+}
+
+export interface SyncNeeds {
+  logbook: Logbook;
+  tokens: TokenStore;
+  media: MediaStore;
+  /** Takes the place of the network. */
+  adapter?: AxiosAdapter;
+}
+
+function explainSignInFailure(error: unknown): unknown {
+  if (isRefusal(error, 401)) return new RuleError({ password: t('sync.problems.wrongCredentials') });
+  if (isRefusal(error, 409)) return new RuleError({ email: t('sync.problems.emailTaken') });
+  if (isRefusal(error, 404, 405)) return new RuleError({ server: t('sync.problems.notASyncServer') });
+  return error;
+}
+
+/** Everything that sync does with one logbook. It acts only when called, and one job at a time. */
+export class SyncEngine {
+  private jobs: Promise<unknown> = Promise.resolve();
+  private calls = new AbortController();
+
+  constructor(private readonly needs: SyncNeeds) {}
+
+  /** One round. Does nothing while signed out. */
+  sync(onProgress: () => void = () => undefined): Promise<void> {
+    return this.inTurn(async (signal) => {
+      const session = await this.openSession(signal);
+      if (session) await runRound({ ...this.needs, client: session.client, onProgress }, session.link);
+    });
+  }
+
+  /** Calls off whatever is on the network. Nothing is lost: an entry clears only on its answer. */
+  interrupt(): void {
+    this.calls.abort();
+    this.calls = new AbortController();
+  }
+
+  /** Gives what was set aside another chance: the server, another device or this app may have changed. */
+  retrySetAside(): Promise<void> {
+    const { logbook } = this.needs;
+    return this.inTurn(async () => {
+      await logbook.write(({ db }) => retryRejected(db).then(() => retryMedia(db)));
+      for (let row: number | undefined = 0; row !== undefined;) {
+        const afterRow: number = row;
+        row = await logbook.write((tx) => adoptForeignRecords(tx, afterRow));
+      }
+    });
+  }
+
+  /** `mayChangeAccount` is the user's consent to upload a logbook that has synced with another account. */
+  signIn(request: SignInRequest, mayChangeAccount: boolean): Promise<void> {
+    const { logbook, tokens, adapter } = this.needs;
+    const { server, email } = request;
+    return this.atOnce(async (signal) => {
+      const link = await logbook.read(readLink);
+      const isReturning = link !== undefined && isSameAccount(link, request);
+      if (link && !isReturning && !mayChangeAccount) throw new RuleError(t('sync.problems.otherAccount'));
+
+      const token = await new SyncClient({ server, signal, adapter })
+        .signIn(request.isNewAccount ? '/auth/register' : '/auth/login', request)
+        .catch((error: unknown) => Promise.reject(explainSignInFailure(error)));
+      if (!isReturning) {
+        // In this order, a crash can never pair one server's token with another server's address.
+        await tokens.dropToken();
+        const first = {
+          server,
+          email,
+          since: 0,
+          isCaughtUp: false,
+          takesProfile: link?.takesProfile ?? true,
+        };
+        await logbook.write(({ db }) => startAfresh(db, first, 'otherAccount'));
+      }
+      await tokens.saveToken(token);
+    });
+  }
+
+  /** Works offline too. The server is told if it can be reached; otherwise the token runs out there. */
+  signOut(): Promise<void> {
+    return this.atOnce(async (signal) => {
+      const session = await this.openSession(signal, async () => undefined);
+      await this.needs.tokens.dropToken();
+      session?.client.signOut().catch(() => undefined);
+    });
+  }
+
+  deleteAccount(password: string): Promise<void> {
+    return this.atOnce(async (signal) => {
+      const session = await this.openSession(signal);
+      if (!session) throw new RuleError(t('sync.problems.signedOut'));
+      await session.client.deleteAccount(password).catch((error: unknown) => {
+        throw isRefusal(error, 400, 403)
+          ? new RuleError({ password: t('sync.problems.wrongPassword') })
+          : error;
+      });
+      await this.needs.tokens.dropToken();
+    });
+  }
+
+  /** A token alone is no session: the iOS keychain keeps it when the app and its logbook are removed. */
+  private async openSession(
+    signal: AbortSignal,
+    onUnauthorized = this.needs.tokens.dropToken,
+  ): Promise<{ link: Link; client: SyncClient } | undefined> {
+    const { logbook, tokens, adapter } = this.needs;
+    const link = await logbook.read(readLink);
+    const token = link && (await tokens.readToken());
+    if (!link || !token) return undefined;
+    const session = { token, onUnauthorized };
+    return { link, client: new SyncClient({ server: link.server, signal, session, adapter }) };
+  }
+
+  private inTurn(job: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    const { signal } = this.calls;
+    const done = this.jobs.then(() => job(signal));
+    this.jobs = done.catch(() => undefined);
+    return done;
+  }
+
+  /** The user does not wait for a long round to end. */
+  private atOnce(job: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    this.interrupt();
+    return this.inTurn(job);
+  }
+}

@@ -1,0 +1,99 @@
+import type { Db } from '@/lib/db/sql';
+import type { Transaction } from '@/lib/db/transaction';
+import { t } from '@/lib/i18n';
+import { isRefusal } from './failure';
+import { applyChanges } from './incoming';
+import { readLink, writeLink, type Link } from './link';
+import { noteMedia, queueAllMedia, sendMedia, settleMedia, type MediaRoute } from './media';
+import type { PushResult } from './protocol';
+import { clearAnswered, markRejected, nextBatch, queueEverything, type Outgoing } from './queue';
+
+export interface Round extends MediaRoute {
+  /** Called after each page and batch, so that the status can count down. */
+  onProgress: () => void;
+}
+
+/** Queues every record and file, and goes back to the start of the account's history. */
+export async function startAfresh(db: Db, link: Link, to: 'sameAccount' | 'otherAccount'): Promise<Link> {
+  const fresh = { ...link, epoch: undefined, since: 0, isCaughtUp: false };
+  await queueEverything(db, to);
+  await queueAllMedia(db);
+  await writeLink(db, fresh);
+  return fresh;
+}
+
+/** For when sync is turned on. Before the first sign-in there is nothing to do. */
+export async function resendEverything({ db }: Transaction): Promise<void> {
+  const link = await readLink(db);
+  if (link) await startAfresh(db, link, 'sameAccount');
+}
+
+async function pull({ logbook, client, onProgress }: Round, link: Link): Promise<Link> {
+  const { changes, until, more, epoch } = await client.pull(link.since);
+  if (link.epoch !== undefined && link.epoch !== epoch) {
+    return logbook.write((tx) => startAfresh(tx.db, link, 'sameAccount'));
+  }
+  if (more && until <= link.since) throw new Error(t('sync.problems.notASyncServer'));
+  if (link.isCaughtUp && changes.length === 0 && !more) return link;
+
+  const next = { ...link, epoch, since: until, isCaughtUp: !more, takesProfile: link.takesProfile && more };
+  await logbook.write(async (tx) => {
+    await applyChanges(tx, changes, link.takesProfile);
+    await writeLink(tx.db, next);
+  });
+  onProgress();
+  return next;
+}
+
+function asChange({ entity, id, updatedAt, deleted, json }: Outgoing): string {
+  const label = JSON.stringify({ entity, id, updatedAt: new Date(updatedAt).toISOString(), deleted });
+  return `${label.slice(0, -1)},"payload":${json}}`;
+}
+
+async function send({ client }: Round, batch: Outgoing[]): Promise<Partial<PushResult>[]> {
+  try {
+    return await client.push(batch.map(asChange));
+  } catch (error) {
+    // A large record travels alone, and must not hold up those behind it.
+    if (batch.length > 1 || !isRefusal(error, 413) || error.code === 'quota_exceeded') throw error;
+    return batch.map(({ entity, id }) => ({ entity, id, outcome: 'rejected', message: error.message }));
+  }
+}
+
+async function push(round: Round, batch: Outgoing[]): Promise<void> {
+  const { logbook } = round;
+  const withFiles = batch.flatMap(({ json }): unknown => (json.includes('"media:') ? JSON.parse(json) : []));
+  if (withFiles.length > 0) await sendMedia(round, await logbook.write((tx) => noteMedia(tx.db, withFiles)));
+
+  const results = await send(round, batch);
+  if (batch.some(({ entity, id }, index) => results[index]?.entity !== entity || results[index].id !== id)) {
+    throw new Error(t('sync.problems.notASyncServer'));
+  }
+
+  await logbook.write(async (tx) => {
+    // Before the entries clear, since an entry is what marks a losing edit as worth keeping.
+    await applyChanges(
+      tx,
+      results.flatMap(({ current }) => current ?? []),
+    );
+    await clearAnswered(
+      tx.db,
+      batch.filter((_, index) => results[index]?.outcome !== 'rejected'),
+    );
+    for (const [index, sent] of batch.entries()) {
+      const { outcome, message = t('sync.problems.noReason') } = results[index] ?? {};
+      if (outcome === 'rejected') await markRejected(tx.db, sent, message);
+    }
+  });
+  round.onProgress();
+}
+
+/** Pulls, pushes, then fetches files. It can stop at any point, and the next round carries on. */
+export async function runRound(round: Round, from: Link): Promise<void> {
+  let link = from;
+  do link = await pull(round, link);
+  while (!link.isCaughtUp);
+
+  for (let batch; (batch = await round.logbook.read(nextBatch)).length > 0;) await push(round, batch);
+  await settleMedia(round);
+}
