@@ -1,6 +1,7 @@
 import { and, desc, sql } from 'drizzle-orm';
 import type { Records } from '@/lib/domain/records';
 import { restoreAircraft } from './aircraft';
+import { restoreCredential } from './credentials';
 import type { Db } from './sql';
 import { RECORD_TABLES } from './tables';
 import { restoreTask } from './taskRemoval';
@@ -36,7 +37,7 @@ export async function listDeleted(db: Db, limit: number): Promise<DeletedRecord[
 /** For a record that takes nothing along. */
 export async function deleteRecord(
   tx: Transaction,
-  { entity, id }: { entity: 'workSession' | 'employment' | 'note'; id: string },
+  { entity, id }: { entity: 'workSession' | 'credential' | 'employment' | 'note'; id: string },
 ): Promise<void> {
   await tx.save(entity, { id, deleted: true });
 }
@@ -45,6 +46,7 @@ export async function deleteRecord(
 const RESTORERS: { [E in Deletable]?: (tx: Transaction, id: string) => Promise<void> } = {
   aircraft: restoreAircraft,
   task: restoreTask,
+  credential: restoreCredential,
 };
 
 export async function restoreRecord(tx: Transaction, { entity, id }: RecordKey): Promise<void> {

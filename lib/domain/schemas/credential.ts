@@ -5,6 +5,7 @@ import {
   choice,
   day,
   fileReferences,
+  id,
   LONG_TEXT_LIMIT,
   optional,
   orDefault,
@@ -12,6 +13,8 @@ import {
   requiredText,
   text,
 } from './fields';
+
+const MODEL_LIMIT = 500;
 
 const credentialShape = z.object({
   ...recordFields,
@@ -25,6 +28,15 @@ const credentialShape = z.object({
   aircraftType: optional(text()),
   notes: optional(text(LONG_TEXT_LIMIT)),
   attachmentUris: orDefault(fileReferences, []),
+  /** On a renewal: the id of the licence's first period, which all its periods share. */
+  renewalOf: optional(id),
+  /** On a type rating: the id of the first period of the licence or LWTR that it is endorsed on. */
+  licenceId: optional(id),
+  limitations: optional(text(LONG_TEXT_LIMIT)),
+  /** On a type rating: the aircraft models whose tasks count towards it. */
+  coveredModels: optional(
+    z.array(text()).max(MODEL_LIMIT, { error: () => t('problems.tooMany', { limit: MODEL_LIMIT }) }),
+  ),
 });
 
 export type Credential = z.output<typeof credentialShape>;

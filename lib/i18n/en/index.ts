@@ -18,3 +18,4 @@ export { aircraft } from './aircraft';
 export { swipe } from './swipe';
 
 export { sync } from './sync';
+export { records } from './records';

@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
+import { Notice } from '@/components/ui/Notice';
+import { ErrorState } from '@/components/ui/States';
+import { Txt } from '@/components/ui/Txt';
+import { needingAttention } from '@/lib/domain/holdings';
+import { joinPresent } from '@/lib/domain/text';
+import { formatDay } from '@/lib/domain/time';
+import { space } from '@/lib/theme';
+import { usePersonalRecordsQuery } from '@/store/api/recordsApi';
+import { openRecord, TAB_LOOKS } from './recordTabs';
+import { useOutlook } from './useOutlook';
+import { ValidityPill } from './ValidityPill';
+
+const AT_FIRST = 3;
+const EACH_TIME = 20;
+
+/** The Dashboard's list of what has expired or soon will. */
+export function ExpiringRecords(): ReactNode {
+  const { t } = useTranslation();
+  const outlook = useOutlook();
+  const { data, error, refetch } = usePersonalRecordsQuery();
+  const [limit, setLimit] = useState(AT_FIRST);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data) return null;
+
+  const due = needingAttention(data.holdings, outlook);
+  if (due.length === 0) {
+    const message = t('records.expiring.none', { count: outlook.reminderDays });
+    return <Notice hue="green" icon="checkmark-circle" message={message} testID="expiring-none" />;
+  }
+  const hidden = due.length - limit;
+  return (
+    <>
+      {due.slice(0, limit).map(({ current }) => (
+        <Card
+          key={current.id}
+          onPress={() => openRecord(current.id)}
+          testID={`expiring-${current.id}`}
+          style={styles.row}
+        >
+          <IconDisc name={TAB_LOOKS[current.kind].icon} hue={TAB_LOOKS[current.kind].hue} />
+          <View style={styles.words}>
+            <Txt variant="strong">{current.title}</Txt>
+            <Line>
+              <ValidityPill period={current} outlook={outlook} />
+              <Txt variant="small" tone="muted">
+                {joinPresent([
+                  t(`records.${current.kind}.name`),
+                  current.expiryDate && formatDay(current.expiryDate),
+                ])}
+              </Txt>
+            </Line>
+          </View>
+        </Card>
+      ))}
+      {hidden > 0 && (
+        <Button
+          kind="quiet"
+          label={t('records.expiring.more', { count: hidden })}
+          onPress={() => setLimit(limit + EACH_TIME)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,81 @@
+import { addYears } from 'date-fns/addYears';
+import { formatISO } from 'date-fns/formatISO';
+import { t } from '@/lib/i18n';
+import { asText, FormReading, unlessBlank } from './formReading';
+import { holdingIdOf, isRenewable } from './holdings';
+import { categoriesIn, categoryText } from './licenceCategories';
+import type { Credential, Edit } from './records';
+import { RuleError } from './ruleError';
+import { formatDay, isWall } from './time';
+import type { CredentialKind } from './vocabulary';
+
+const LICENCE_YEARS = 5;
+
+const TEXT_FIELDS = [
+  'title',
+  'category',
+  'issuer',
+  'reference',
+  'issueDate',
+  'expiryDate',
+  'aircraftType',
+  'notes',
+  'limitations',
+  'renewalOf',
+  'licenceId',
+] as const;
+
+export interface CredentialValues extends Record<(typeof TEXT_FIELDS)[number], string> {
+  id: string;
+  kind: CredentialKind;
+  attachmentUris: string[];
+  coveredModels: string[];
+}
+
+export const credentialValues = (record: Edit<'credential'> & Pick<Credential, 'kind'>): CredentialValues =>
+  ({
+    ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, asText(record[field])])),
+    id: record.id,
+    kind: record.kind,
+    attachmentUris: record.attachmentUris ?? [],
+    coveredModels: record.coveredModels ?? [],
+  }) as CredentialValues;
+
+/** 29 February becomes the 28th in a year that has none. */
+export const shiftYears = (day: string, years: number): string =>
+  formatISO(addYears(new Date(`${day}T12:00:00`), years), { representation: 'date' });
+
+/** Blank until the issue date is complete. */
+export const suggestedExpiry = (issueDate: string): string =>
+  issueDate >= '1900' && isWall(`${issueDate}T00:00`) ? shiftYears(issueDate, LICENCE_YEARS) : '';
+
+/** The next period starts as a copy. The old one keeps its own notes and the picture of the old document. */
+export function renewalValues(current: Credential, id: string, today: string): CredentialValues {
+  const issueDate = today > current.issueDate ? today : current.issueDate;
+  return credentialValues({
+    ...current,
+    id,
+    renewalOf: holdingIdOf(current),
+    issueDate,
+    expiryDate: suggestedExpiry(issueDate),
+    notes: undefined,
+    attachmentUris: [],
+  });
+}
+
+/** `renewed` is the period that a new renewal follows. */
+export function readCredential(values: CredentialValues, renewed?: Credential): Edit<'credential'> {
+  const reading = new FormReading();
+  const listsCategories = isRenewable(values.kind) || values.kind === 'typeRating';
+  reading.field('issueDate', () => {
+    if (renewed && values.issueDate && values.issueDate < renewed.issueDate) {
+      throw new RuleError(t('records.renewalTooEarly', { date: formatDay(renewed.issueDate) }));
+    }
+  });
+  return reading.edit('credential', {
+    ...values,
+    ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, unlessBlank(values[field])])),
+    category: unlessBlank(listsCategories ? categoryText(categoriesIn(values.category)) : values.category),
+    coveredModels: values.coveredModels.length > 0 ? values.coveredModels : undefined,
+  });
+}
