@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ErrorState } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
 import { needingAttention } from '@/lib/domain/holdings';
@@ -22,6 +23,16 @@ const EACH_TIME = 20;
 
 /** The Dashboard's list of what has expired or soon will. */
 export function ExpiringRecords(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel>{t('records.expiring.heading')}</SectionLabel>
+      <DueList />
+    </>
+  );
+}
+
+function DueList(): ReactNode {
   const { t } = useTranslation();
   const outlook = useOutlook();
   const { data, error, refetch } = usePersonalRecordsQuery();

@@ -4,6 +4,7 @@ import { FirstAircraft } from '@/components/dashboard/FirstAircraft';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { QuickActions } from '@/components/dashboard/QuickActions';
 import { RecentTasks } from '@/components/dashboard/RecentTasks';
+import { ExpiringRecords } from '@/components/records/ExpiringRecords';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { Page, Screen } from '@/components/ui/Screen';
 import { useLoggedWorkQuery } from '@/store/api/analyticsApi';
@@ -17,6 +18,7 @@ export default function DashboardScreen(): ReactNode {
       <Page>
         <Greeting />
         {empty ? <FirstAircraft /> : <RecentTasks />}
+        <ExpiringRecords />
       </Page>
     </Screen>
   );
