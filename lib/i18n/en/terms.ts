@@ -29,6 +29,16 @@ export const terms = {
     restored: 'Signed version put back after a change from elsewhere',
     kept: 'A change from elsewhere was accepted over a signed version',
   },
+  picturesChanged: '{{total}} ({{added}} added, {{removed}} removed)',
+  taskSection: {
+    work: 'Work',
+    time: 'Time',
+    line: 'Line maintenance',
+    base: 'Base maintenance',
+    component: 'Component maintenance',
+    parts: 'Parts off and on',
+    engineer: 'Engineer and organisation',
+  },
   taskField: {
     aircraftId: 'Aircraft',
     category: 'Category',
