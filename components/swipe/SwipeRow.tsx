@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
-import { createRowController, type RowMotion, type RowRecord } from './rowController';
+import { createRowController, type RowAction, type RowMotion, type RowRecord } from './rowController';
 import { Fold, SwipeBackdrop } from './SwipeBackdrop';
-import { useSwipeGesture, type SwipeAction } from './useSwipeGesture';
+import { useSwipeGesture } from './useSwipeGesture';
 
 export interface SwipeRowProps extends RowRecord {
   children: ReactNode;
@@ -46,8 +46,8 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
           <Card
             testID={`row-${record.id}`}
             onPress={row.onTap}
-            accessibilityActions={SCREEN_READER_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as SwipeAction)}
+            accessibilityActions={record.extra ? [...SCREEN_READER_ACTIONS, { name: 'extra', label: record.extra.label }] : SCREEN_READER_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as RowAction)}
             style={styles.card}
           >
             {children}

@@ -1,5 +1,6 @@
 import { withTiming, type SharedValue } from 'react-native-reanimated';
 import { ask } from '@/components/ui/dialogs';
+import type { IconName } from '@/components/ui/Icon';
 import { announceFailure } from '@/components/ui/toasts';
 import { t } from '@/lib/i18n';
 import { startFold } from './folds';
@@ -17,7 +18,11 @@ export interface RowRecord {
   confirmDelete: () => Promise<boolean>;
   /** Runs as the row folds. If it rejects, the row comes back and the reason is shown. */
   onDelete: () => Promise<unknown>;
+  /** One more entry for the menu and screen readers. */
+  extra?: { label: string; icon: IconName; onPress: () => void };
 }
+
+export type RowAction = SwipeAction | 'extra';
 
 /** Absent while the row rests. */
 export interface RowMotion {
@@ -31,7 +36,7 @@ export interface RowController extends SwipeListener {
   onHeight: (height: number) => void;
   onTap: () => void;
   onMenu: () => void;
-  perform: (action: SwipeAction) => void;
+  perform: (action: RowAction) => void;
 }
 
 const RETURN_MS = 160;
@@ -85,8 +90,9 @@ export function createRowController(
     }
   }
 
-  function perform(action: SwipeAction | undefined, record = shown): void {
+  function perform(action: RowAction | undefined, record = shown): void {
     if (action === 'edit') (record.onEdit ?? record.onOpen)();
+    if (action === 'extra') record.extra?.onPress();
     if (action === 'delete' && state !== 'deleting') void remove(record);
   }
 
@@ -125,10 +131,12 @@ export function createRowController(
     onMenu() {
       if (state !== 'resting') return;
       const record = shown;
-      void ask<SwipeAction>({
+      const { extra } = record;
+      void ask<RowAction>({
         title: record.name,
         answers: [
           { value: 'edit', label: t('common.edit'), icon: 'create-outline' },
+          ...(extra ? [{ value: 'extra', label: extra.label, icon: extra.icon } as const] : []),
           { value: 'delete', label: t('common.delete'), icon: 'trash-outline', kind: 'danger' },
         ],
       }).then((action) => perform(action, record));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { radius, space, themed, TOUCH, useColors, type Hue } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
@@ -44,14 +44,16 @@ export function Chip({
 }
 
 interface ChipRowProps {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A row of chips that scrolls sideways from edge to edge. */
-export function ChipRow({ children }: ChipRowProps): ReactNode {
+export function ChipRow({ ref, children }: ChipRowProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { addYears } from 'date-fns/addYears';
 import { formatISO } from 'date-fns/formatISO';
 import { t } from '@/lib/i18n';
 import { asText, FormReading, unlessBlank } from './formReading';
-import { holdingIdOf, isRenewable } from './holdings';
+import { holdingIdOf, isRenewable, licencesAmong, type Holding } from './holdings';
 import { categoriesIn, categoryText } from './licenceCategories';
 import type { Credential, Edit } from './records';
 import { RuleError } from './ruleError';
@@ -40,6 +40,13 @@ export const credentialValues = (record: Edit<'credential'> & Pick<Credential, '
     attachmentUris: record.attachmentUris ?? [],
     coveredModels: record.coveredModels ?? [],
   }) as CredentialValues;
+
+/** Most engineers hold one licence, so a new rating starts out endorsed on it. */
+export function newCredentialValues(kind: CredentialKind, id: string, holdings: readonly Holding[]): CredentialValues {
+  const [licence, another] = kind === 'typeRating' ? licencesAmong(holdings) : [];
+  const endorsement = licence && !another && { licenceId: licence.id, issuer: licence.current.issuer };
+  return credentialValues({ id, kind, title: kind === 'lwtr' ? t('records.lwtr.usualTitle') : '', ...endorsement });
+}
 
 /** 29 February becomes the 28th in a year that has none. */
 export const shiftYears = (day: string, years: number): string =>

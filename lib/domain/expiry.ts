@@ -1,5 +1,5 @@
 import { t } from '@/lib/i18n';
-import { formatDay, HOUR } from './time';
+import { formatDay, formatDaySpan, HOUR } from './time';
 
 export type Validity = 'valid' | 'notYet' | 'expiring' | 'expired';
 
@@ -33,6 +33,9 @@ export function validityInWords(period: Period, outlook: Outlook): string {
   const count = daysUntil(period.expiryDate, outlook.today);
   return count === 0 ? t('records.validity.lastDay') : t('records.validity.expiring', { count });
 }
+
+export const periodInWords = ({ issueDate, expiryDate }: Period): string =>
+  expiryDate ? formatDaySpan(issueDate, expiryDate) : t('records.card.noExpiry', { date: formatDay(issueDate) });
 
 const NEVER = '9999';
 

@@ -48,6 +48,13 @@ export function holdingsOf(credentials: readonly Credential[]): Holding[] {
   );
 }
 
+export const holdingWith = (periodId: string, holdings: readonly Holding[]): Holding | undefined =>
+  holdings.find(({ periods }) => periods.some(({ id }) => id === periodId));
+
+/** What a type rating can be endorsed on. */
+export const licencesAmong = (holdings: readonly Holding[]): Holding[] =>
+  holdings.filter(({ current }) => isRenewable(current.kind));
+
 export const ratingsOn = (licence: Holding, holdings: readonly Holding[]): Holding[] =>
   holdings.filter((holding) => holding.licence?.id === licence.id);
 

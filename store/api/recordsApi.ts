@@ -8,6 +8,7 @@ import {
   workByModel,
 } from '@/lib/db/credentials';
 import type { Db } from '@/lib/db/sql';
+import { last24Months } from '@/lib/domain/experience';
 import { holdingsOf, type Holding } from '@/lib/domain/holdings';
 import type { Employment } from '@/lib/domain/records';
 import { logbookApi, reading, writing } from './logbookApi';
@@ -30,7 +31,7 @@ export const recordsApi = logbookApi.injectEndpoints({
       structuralSharing: false,
     }),
     aircraftModels: build.query(reading(listModels, 'aircraft', 'task')),
-    workByModel: build.query(reading(workByModel, 'aircraft', 'task', 'workSession')),
+    workByModel: build.query(reading((db, today: string) => workByModel(db, last24Months(today)), 'aircraft', 'task', 'workSession')),
     saveCredential: build.mutation(writing(saveCredential)),
     saveEmployment: build.mutation(writing(saveEmployment)),
     deleteHolding: build.mutation(writing(deleteHolding)),

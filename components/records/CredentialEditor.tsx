@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/forms/DateField';
+import { RecordEditor } from '@/components/forms/RecordEditor';
+import { TextField } from '@/components/forms/TextField';
+import { AttachmentsField } from '@/components/media/AttachmentsField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { readCredential, type CredentialValues } from '@/lib/domain/credentialForm';
+import { periodInWords } from '@/lib/domain/expiry';
+import { isRenewable, licencesAmong, type Holding } from '@/lib/domain/holdings';
+import { LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/licenceCategories';
+import type { Credential, Edit } from '@/lib/domain/records';
+import { useSaveCredentialMutation } from '@/store/api/recordsApi';
+import { askToRemind } from '@/store/reminders';
+import { CategoriesField, LicenceExpiryField } from './LicenceFields';
+import { CoveredModelsField, EndorsementFields } from './RatingFields';
+import { renewalPath, tabPath } from './recordTabs';
+
+interface CredentialEditorProps {
+  initial: CredentialValues;
+  holdings: readonly Holding[];
+  /** What the record belongs to. Absent for a new one. */
+  holding?: Holding;
+  /** For a new renewal: the period that it follows. */
+  renewed?: Credential;
+}
+
+export function CredentialEditor({ initial, holdings, holding, renewed }: CredentialEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [saveCredential] = useSaveCredentialMutation();
+  const { id, kind } = initial;
+  const isRating = kind === 'typeRating';
+  const isCurrent = holding?.current.id === id;
+  const read = useCallback((values: CredentialValues) => readCredential(values, renewed), [renewed]);
+
+  async function save(edit: Edit<'credential'>): Promise<void> {
+    await saveCredential(edit).unwrap();
+    // The moment at which the phone's question makes sense to the user.
+    if (edit.expiryDate) void askToRemind();
+  }
+
+  return (
+    <RecordEditor
+      title={renewed ? t('records.renewing', { title: renewed.title }) : t(`records.${kind}.${holding ? 'name' : 'add'}`)}
+      backTo={tabPath(kind)}
+      initial={initial}
+      read={read}
+      save={save}
+      actions={
+        isCurrent &&
+        isRenewable(kind) && (
+          <Button
+            kind="secondary"
+            icon="refresh"
+            label={t('records.renew')}
+            onPress={() => router.replace(renewalPath(id))}
+          />
+        )
+      }
+    >
+      {renewed && <Notice message={t('records.renewalNote', { period: periodInWords(renewed) })} />}
+      {holding && !isCurrent && <Notice hue="grey" message={t('records.pastPeriod')} />}
+      <TextField name="title" label={t(`records.${kind}.title`)} placeholder={t(`records.${kind}.example`)} />
+      {isRating && <EndorsementFields licences={licencesAmong(holdings)} />}
+      <TextField name="reference" label={t(`records.${kind}.reference`)} code />
+      <TextField name="issuer" label={t('records.field.issuer')} />
+      <DateField name="issueDate" label={t('records.field.issueDate')} />
+      {isRenewable(kind) ? (
+        <>
+          <LicenceExpiryField suggested={!!renewed} />
+          <CategoriesField offered={kind === 'lwtr' ? LWTR_CATEGORIES : PART_66_CATEGORIES} />
+        </>
+      ) : (
+        <DateField
+          name="expiryDate"
+          label={t('records.field.expiryDate')}
+          hint={t(isRating ? 'records.field.ratingExpiryHint' : 'records.field.expiryHint')}
+          optional
+        />
+      )}
+      {isRating && <CoveredModelsField />}
+      {isRating && <TextField name="limitations" label={t('records.field.limitations')} multiline />}
+      {!isRating && !isRenewable(kind) && <TextField name="category" label={t('records.field.category')} />}
+      {(kind !== 'medical' || !!initial.aircraftType) && (
+        <TextField name="aircraftType" label={t('records.field.aircraftType')} />
+      )}
+      <TextField name="notes" label={t('records.field.notes')} multiline />
+      <AttachmentsField name="attachmentUris" label={t('records.field.attachments')} allowPdf />
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,93 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/forms/DateField';
+import { useField, useFormScope } from '@/components/forms/FormScope';
+import { TextField } from '@/components/forms/TextField';
+import { Chip } from '@/components/ui/Chip';
+import { Line } from '@/components/ui/Line';
+import { suggestedExpiry, type CredentialValues } from '@/lib/domain/credentialForm';
+import { categoriesIn, categoryText, toggled } from '@/lib/domain/licenceCategories';
+import { formatDay } from '@/lib/domain/time';
+
+interface CategoriesFieldProps {
+  offered: readonly string[];
+}
+
+/** The text is the value. The chips only write into it, so any category can be typed. */
+export function CategoriesField({ offered }: CategoriesFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useField('category');
+  const chosen = categoriesIn(value);
+  return (
+    <TextField
+      name="category"
+      label={t('records.field.categories')}
+      hint={t('records.field.categoriesHint')}
+      autoCorrect={false}
+    >
+      <Line role="group" aria-label={t('records.field.offeredCategories')}>
+        {offered.map((name) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            selected={chosen.includes(name)}
+            onPress={() => onChange(categoryText(toggled(chosen, name)))}
+            testID={`option-${name}`}
+          />
+        ))}
+      </Line>
+    </TextField>
+  );
+}
+
+interface LicenceExpiryFieldProps {
+  /** The form began with a suggested expiry, which moves with the issue date until the user sets one. */
+  suggested: boolean;
+}
+
+/** A new licence is only offered five years, since some, such as the FAA's, never expire. */
+export function LicenceExpiryField({ suggested }: LicenceExpiryFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { form } = useFormScope<CredentialValues>();
+  const suggestion = suggestedExpiry(useField('issueDate').value);
+  const expiry = useField('expiryDate');
+
+  useEffect(() => {
+    if (!suggested) return undefined;
+    let lastSuggestion = form.getValues('expiryDate');
+    return form.subscribe({
+      name: 'issueDate',
+      formState: { values: true },
+      callback: ({ values }) => {
+        const next = suggestedExpiry(values.issueDate);
+        if (!next || next === lastSuggestion || values.expiryDate !== lastSuggestion) return;
+        lastSuggestion = next;
+        form.setValue('expiryDate', next, { shouldDirty: true });
+      },
+    });
+  }, [form, suggested]);
+
+  return (
+    <>
+      <DateField
+        name="expiryDate"
+        label={t('records.field.expiryDate')}
+        hint={t('records.field.expiryHint')}
+        startFrom={() => suggestion}
+        optional
+      />
+      {!!suggestion && suggestion !== expiry.value && (
+        <Line>
+          <Chip
+            role="button"
+            icon="calendar-outline"
+            label={t('records.field.suggestedExpiry', { date: formatDay(suggestion) })}
+            onPress={() => expiry.onChange(suggestion)}
+            testID="suggested-expiry"
+          />
+        </Line>
+      )}
+    </>
+  );
+}

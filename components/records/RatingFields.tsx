@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { useField, useFormScope } from '@/components/forms/FormScope';
+import { PickerField } from '@/components/forms/PickerField';
+import { Chip } from '@/components/ui/Chip';
+import { Line } from '@/components/ui/Line';
+import type { CredentialValues } from '@/lib/domain/credentialForm';
+import type { Holding } from '@/lib/domain/holdings';
+import { categoriesIn, LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/licenceCategories';
+import { messageOf } from '@/lib/domain/ruleError';
+import { codeKey } from '@/lib/domain/text';
+import { useAircraftModelsQuery } from '@/store/api/recordsApi';
+import { CategoriesField } from './LicenceFields';
+import { nameOf } from './removal';
+
+interface EndorsementFieldsProps {
+  licences: readonly Holding[];
+}
+
+/** The licence that a rating is on, and which of that licence's categories it is in. */
+export function EndorsementFields({ licences }: EndorsementFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const linkedAtFirst = useFormScope<CredentialValues>().form.formState.defaultValues?.licenceId;
+  const licenceId = useField('licenceId').value;
+  const choices = licences.map(({ id, current }) => ({ value: id, label: nameOf(current) }));
+  // The link outlives a deleted licence, so that restoring the licence finds its ratings again.
+  if (linkedAtFirst && !licences.some(({ id }) => id === linkedAtFirst)) {
+    choices.unshift({ value: linkedAtFirst, label: t('records.card.licenceDeleted') });
+  }
+  const licence = licences.find(({ id }) => id === licenceId)?.current;
+  const held = categoriesIn(licence?.category ?? '');
+  const usual = licence?.kind === 'lwtr' ? LWTR_CATEGORIES : PART_66_CATEGORIES;
+  return (
+    <>
+      <PickerField name="licenceId" label={t('records.field.licenceId')} choices={choices} optional />
+      <CategoriesField offered={held.length > 0 ? held : usual} />
+    </>
+  );
+}
+
+export function CoveredModelsField(): ReactNode {
+  const { t } = useTranslation();
+  const { data: inLogbook, error: failure } = useAircraftModelsQuery();
+  const { value: covered, onChange, error } = useField<string[]>('coveredModels');
+  const models = new Map([...(inLogbook ?? []), ...covered].map((model) => [codeKey(model), model]));
+  const label = t('records.field.coveredModels');
+  return (
+    <FieldFrame
+      name="coveredModels"
+      label={label}
+      hint={t(inLogbook && models.size === 0 ? 'records.field.noModels' : 'records.field.coveredHint')}
+      error={failure ? messageOf(failure) : error}
+    >
+      <Line role="group" aria-label={label} testID="field-coveredModels">
+        {[...models].map(([key, model]) => {
+          const others = covered.filter((other) => codeKey(other) !== key);
+          const ticked = others.length < covered.length;
+          return (
+            <Chip
+              key={key}
+              role="checkbox"
+              label={model}
+              icon={ticked ? 'checkmark' : undefined}
+              selected={ticked}
+              onPress={() => onChange(ticked ? others : [...covered, model])}
+              testID={`option-${model}`}
+            />
+          );
+        })}
+      </Line>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAfterFold } from '@/components/swipe/folds';
+import { SwipeHint } from '@/components/swipe/SwipeHint';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import type { Holding } from '@/lib/domain/holdings';
+import type { Credential, Employment } from '@/lib/domain/records';
+import type { PersonalRecords } from '@/store/api/recordsApi';
+import { EmploymentRow, HoldingRow, PeriodRow, periodRowId } from './RecordRows';
+import { openNewRecord, TAB_LOOKS, type RecordTab } from './recordTabs';
+import { ReminderWarning } from './ReminderNotice';
+import { useOutlook } from './useOutlook';
+
+type Item = { key: string } & (
+  | { type: 'holding'; holding: Holding }
+  | { type: 'period'; holding: Holding; period: Credential }
+  | { type: 'job'; job: Employment }
+);
+
+/** A licence that has been renewed is followed by its periods. */
+function itemsOf({ holdings, employments }: PersonalRecords, tab: RecordTab): Item[] {
+  if (tab === 'employment') return employments.map((job) => ({ key: job.id, type: 'job', job }));
+  return holdings
+    .filter(({ current }) => current.kind === tab)
+    .flatMap((holding): Item[] => [
+      { key: holding.id, type: 'holding', holding },
+      ...(holding.periods.length > 1 ? holding.periods : []).map(
+        (period) => ({ key: periodRowId(period), type: 'period', holding, period }) as const,
+      ),
+    ]);
+}
+
+const keyOf = (item: Item): string => item.key;
+const typeOf = (item: Item): string => item.type;
+// Otherwise a first row that Undo brings back lands above the top of the list.
+const UNANCHORED = { disabled: true };
+
+const Header = (): ReactNode => (
+  <>
+    <ReminderWarning />
+    <SwipeHint />
+  </>
+);
+
+interface RecordListProps {
+  records: PersonalRecords;
+  tab: RecordTab;
+}
+
+export function RecordList({ records: latest, tab }: RecordListProps): ReactNode {
+  const { t } = useTranslation();
+  const records = useAfterFold(latest);
+  const outlook = useOutlook();
+  const items = useMemo(() => itemsOf(records, tab), [records, tab]);
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [tab]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => {
+      if (item.type === 'job') return <EmploymentRow job={item.job} today={outlook.today} />;
+      if (item.type === 'period') return <PeriodRow period={item.period} holding={item.holding} />;
+      return <HoldingRow holding={item.holding} holdings={records.holdings} outlook={outlook} />;
+    },
+    [records, outlook],
+  );
+
+  if (items.length === 0) {
+    return (
+      <Page>
+        <EmptyState {...TAB_LOOKS[tab]} title={t(`records.${tab}.none`)} message={t(`records.${tab}.invitation`)}>
+          <Button icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      testID="record-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={Header}
+      maintainVisibleContentPosition={UNANCHORED}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { Txt } from '@/components/ui/Txt';
+import { periodInWords, type Outlook } from '@/lib/domain/expiry';
+import { isRenewable, type Holding } from '@/lib/domain/holdings';
+import type { Credential, Employment } from '@/lib/domain/records';
+import { joinPresent } from '@/lib/domain/text';
+import { formatDay, formatDaySpan } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { RatingExperience } from './RatingExperience';
+import { openRecord, renewalPath } from './recordTabs';
+import { employmentRemoval, holdingRemoval, nameOf, periodLabel, periodRemoval } from './removal';
+import { ValidityPill } from './ValidityPill';
+
+interface DetailsProps {
+  lines: (string | false | undefined)[];
+}
+
+/** One text for all the lines, since every view counts when a list opens. */
+const Details = ({ lines }: DetailsProps): ReactNode => (
+  <Txt variant="small" tone="muted">
+    {joinPresent(lines, '\n')}
+  </Txt>
+);
+
+interface HoldingRowProps {
+  holding: Holding;
+  holdings: readonly Holding[];
+  outlook: Outlook;
+}
+
+export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): ReactNode {
+  const { current, licence, expiryDate } = holding;
+  const { id, kind, category, limitations, coveredModels, attachmentUris } = current;
+  const licenceIsGone = !!current.licenceId && !licence;
+  const renew = () => router.navigate(renewalPath(id));
+  return (
+    <SwipeRow
+      id={holding.id}
+      onOpen={() => openRecord(id)}
+      extra={isRenewable(kind) ? { label: t('records.renew'), icon: 'refresh', onPress: renew } : undefined}
+      {...holdingRemoval(holding, holdings)}
+    >
+      <View style={styles.lines}>
+        <Txt variant="strong">{current.title}</Txt>
+        <Line>
+          {/* With neither a licence nor an expiry of its own, nothing says that a rating is valid. */}
+          {(!licenceIsGone || !!expiryDate) && <ValidityPill period={holding} outlook={outlook} />}
+          {licenceIsGone && <Pill label={t('records.card.licenceDeleted')} hue="grey" />}
+          {!!category && <Pill label={category} hue="blue" />}
+        </Line>
+        <Details
+          lines={[
+            expiryDate && !current.expiryDate
+              ? t('records.card.withLicence', { date: formatDay(expiryDate) })
+              : licenceIsGone && !expiryDate
+                ? t('records.card.issued', { date: formatDay(current.issueDate) })
+                : periodInWords(current),
+            joinPresent([
+              current.issuer,
+              current.reference,
+              current.aircraftType,
+              attachmentUris.length > 0 && t('records.card.attachments', { count: attachmentUris.length }),
+            ]),
+            licence && t('records.card.endorsedOn', { licence: nameOf(licence.current) }),
+          ]}
+        />
+        {!!limitations && (
+          <Txt variant="small" hue="orange" numberOfLines={3}>
+            {t('records.card.limitations', { text: limitations })}
+          </Txt>
+        )}
+        {!!coveredModels?.length && <RatingExperience models={coveredModels} today={outlook.today} />}
+      </View>
+    </SwipeRow>
+  );
+}
+
+interface PeriodRowProps {
+  period: Credential;
+  holding: Holding;
+}
+
+/** The licence's own row has the first period's id. */
+export const periodRowId = ({ id, renewalOf }: Credential): string => (renewalOf ? id : `${id}.first`);
+
+export function PeriodRow({ period, holding }: PeriodRowProps): ReactNode {
+  const isCurrent = period === holding.current;
+  return (
+    <View style={styles.history}>
+      <SwipeRow id={periodRowId(period)} onOpen={() => openRecord(period.id)} {...periodRemoval(period, holding)}>
+        <View style={styles.lines}>
+          <Line>
+            <Txt variant="label">{periodLabel(period)}</Txt>
+            <Pill label={t(isCurrent ? 'records.card.current' : 'records.renewed')} hue={isCurrent ? 'blue' : 'grey'} />
+          </Line>
+          <Details lines={[periodInWords(period)]} />
+        </View>
+      </SwipeRow>
+    </View>
+  );
+}
+
+interface EmploymentRowProps {
+  job: Employment;
+  today: string;
+}
+
+export function EmploymentRow({ job, today }: EmploymentRowProps): ReactNode {
+  const { id, startDate, endDate } = job;
+  const state = endDate && endDate < today ? 'ended' : startDate > today ? 'upcoming' : 'current';
+  return (
+    <SwipeRow id={id} onOpen={() => openRecord(id)} {...employmentRemoval(job)}>
+      <View style={styles.lines}>
+        <Txt variant="strong">{job.employer}</Txt>
+        <Line>
+          <Pill label={t(`records.card.${state}`)} hue={state === 'current' ? 'green' : 'grey'} />
+        </Line>
+        <Details
+          lines={[
+            endDate ? formatDaySpan(startDate, endDate) : t('records.card.since', { date: formatDay(startDate) }),
+            joinPresent([job.position, job.location]),
+          ]}
+        />
+      </View>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 6 },
+  history: { paddingStart: space.xl },
+});

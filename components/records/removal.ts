@@ -1,0 +1,83 @@
+import type { RowRecord } from '@/components/swipe/rowController';
+import { confirmDelete } from '@/components/ui/dialogs';
+import { offerUndo } from '@/components/ui/toasts';
+import type { RecordKey } from '@/lib/db/deleted';
+import { periodInWords } from '@/lib/domain/expiry';
+import { ratingsOn, type Holding } from '@/lib/domain/holdings';
+import type { Credential, Employment } from '@/lib/domain/records';
+import { joinPresent } from '@/lib/domain/text';
+import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
+import { store } from '@/store';
+import { deletedApi } from '@/store/api/deletedApi';
+import { recordsApi } from '@/store/api/recordsApi';
+
+type Removal = Pick<RowRecord, 'name' | 'confirmDelete' | 'onDelete'>;
+
+// Rows call the store directly: a mutation hook in each would add a subscription to every row.
+const UNTRACKED = { track: false };
+
+function removal(name: string, consequences: () => (string | false)[], remove: () => Promise<RecordKey>): Removal {
+  return {
+    name,
+    confirmDelete: () =>
+      confirmDelete(
+        t('records.remove.question', { name }),
+        joinPresent([...consequences(), t('records.remove.recoverable')], ' '),
+      ),
+    async onDelete() {
+      const key = await remove();
+      offerUndo(t('records.remove.done', { name }), () =>
+        store.dispatch(deletedApi.endpoints.restoreRecord.initiate(key, UNTRACKED)).unwrap(),
+      );
+    },
+  };
+}
+
+async function removeOne(entity: 'credential' | 'employment', id: string): Promise<RecordKey> {
+  await store.dispatch(deletedApi.endpoints.deleteRecord.initiate({ entity, id }, UNTRACKED)).unwrap();
+  return { entity, id };
+}
+
+/** Two licences often share a title, so the number is part of the name. */
+export const nameOf = ({ title, reference }: Credential): string => (reference ? `${title} (${reference})` : title);
+
+export const periodLabel = (period: Credential): string => t(period.renewalOf ? 'records.renewal' : 'records.firstIssue');
+
+export const holdingRemoval = (holding: Holding, holdings: readonly Holding[]): Removal =>
+  removal(
+    nameOf(holding.current),
+    () => {
+      const renewals = holding.periods.length - 1;
+      const ratings = ratingsOn(holding, holdings).length;
+      return [
+        renewals > 0 && t('records.remove.renewals', { count: renewals }),
+        ratings > 0 && t('records.remove.ratings', { count: ratings }),
+      ];
+    },
+    async () => ({
+      entity: 'credential',
+      id: await store.dispatch(recordsApi.endpoints.deleteHolding.initiate(holding.id, UNTRACKED)).unwrap(),
+    }),
+  );
+
+export const periodRemoval = (period: Credential, { periods: [current, before] }: Holding): Removal =>
+  removal(
+    t(period.renewalOf ? 'records.renewalName' : 'records.firstIssueName', {
+      title: period.title,
+      date: formatDay(period.issueDate),
+    }),
+    () => [
+      period === current && before
+        ? t('records.remove.backTo', { period: periodInWords(before) })
+        : t('records.remove.historyOnly'),
+    ],
+    () => removeOne('credential', period.id),
+  );
+
+export const employmentRemoval = ({ id, employer, position }: Employment): Removal =>
+  removal(
+    joinPresent([employer, position], ', '),
+    () => [],
+    () => removeOne('employment', id),
+  );
