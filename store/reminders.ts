@@ -1,7 +1,12 @@
 import { AppState } from 'react-native';
 import { listCredentials } from '@/lib/db/credentials';
 import { findProfile } from '@/lib/db/profile';
-import { reminderPermission, requestReminderPermission, setReminders, type ReminderPermission } from '@/lib/device/reminders';
+import {
+  reminderPermission,
+  requestReminderPermission,
+  setReminders,
+  type ReminderPermission,
+} from '@/lib/device/reminders';
 import { reminderSchedule, type Reminder } from '@/lib/domain/reminders';
 import { messageOf } from '@/lib/domain/ruleError';
 import { today, wallAt } from '@/lib/domain/time';

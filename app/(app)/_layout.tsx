@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useReminders } from '@/components/records/useReminders';
 import { screenBoundary } from '@/components/shell/ScreenBoundary';
 import { useSync } from '@/components/sync/useSync';
 import { useProfile } from '@/store/api/profileApi';
@@ -10,6 +11,7 @@ const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export default function LogbookLayout(): ReactNode {
   useSync();
+  useReminders();
   if (!useProfile()) return <Redirect href="/onboarding" />;
   return <Stack screenLayout={screenBoundary} screenOptions={{ headerShown: false, presentation }} />;
 }

@@ -43,7 +43,11 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
 
   return (
     <RecordEditor
-      title={renewed ? t('records.renewing', { title: renewed.title }) : t(`records.${kind}.${holding ? 'name' : 'add'}`)}
+      title={
+        renewed
+          ? t('records.renewing', { title: renewed.title })
+          : t(`records.${kind}.${holding ? 'name' : 'add'}`)
+      }
       backTo={tabPath(kind)}
       initial={initial}
       read={read}

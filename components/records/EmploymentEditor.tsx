@@ -26,7 +26,12 @@ export function EmploymentEditor({ job }: EmploymentEditorProps): ReactNode {
       <TextField name="employer" label={t('records.field.employer')} />
       <TextField name="position" label={t('records.field.position')} />
       <DateField name="startDate" label={t('records.field.startDate')} />
-      <DateField name="endDate" label={t('records.field.endDate')} hint={t('records.field.endHint')} optional />
+      <DateField
+        name="endDate"
+        label={t('records.field.endDate')}
+        hint={t('records.field.endHint')}
+        optional
+      />
       <TextField name="location" label={t('records.field.location')} />
     </RecordEditor>
   );

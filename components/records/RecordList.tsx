@@ -70,7 +70,11 @@ export function RecordList({ records: latest, tab }: RecordListProps): ReactNode
   if (items.length === 0) {
     return (
       <Page>
-        <EmptyState {...TAB_LOOKS[tab]} title={t(`records.${tab}.none`)} message={t(`records.${tab}.invitation`)}>
+        <EmptyState
+          {...TAB_LOOKS[tab]}
+          title={t(`records.${tab}.none`)}
+          message={t(`records.${tab}.invitation`)}
+        >
           <Button icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />
         </EmptyState>
       </Page>

@@ -93,11 +93,18 @@ export function PeriodRow({ period, holding }: PeriodRowProps): ReactNode {
   const isCurrent = period === holding.current;
   return (
     <View style={styles.history}>
-      <SwipeRow id={periodRowId(period)} onOpen={() => openRecord(period.id)} {...periodRemoval(period, holding)}>
+      <SwipeRow
+        id={periodRowId(period)}
+        onOpen={() => openRecord(period.id)}
+        {...periodRemoval(period, holding)}
+      >
         <View style={styles.lines}>
           <Line>
             <Txt variant="label">{periodLabel(period)}</Txt>
-            <Pill label={t(isCurrent ? 'records.card.current' : 'records.renewed')} hue={isCurrent ? 'blue' : 'grey'} />
+            <Pill
+              label={t(isCurrent ? 'records.card.current' : 'records.renewed')}
+              hue={isCurrent ? 'blue' : 'grey'}
+            />
           </Line>
           <Details lines={[periodInWords(period)]} />
         </View>
@@ -123,7 +130,9 @@ export function EmploymentRow({ job, today }: EmploymentRowProps): ReactNode {
         </Line>
         <Details
           lines={[
-            endDate ? formatDaySpan(startDate, endDate) : t('records.card.since', { date: formatDay(startDate) }),
+            endDate
+              ? formatDaySpan(startDate, endDate)
+              : t('records.card.since', { date: formatDay(startDate) }),
             joinPresent([job.position, job.location]),
           ]}
         />

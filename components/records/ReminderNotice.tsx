@@ -7,17 +7,25 @@ import { announceFailure } from '@/components/ui/toasts';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { formatDay } from '@/lib/domain/time';
 import { space } from '@/lib/theme';
-import { askToRemind, refreshReminders, reminderStatus, watchReminderStatus, type ReminderStatus } from '@/store/reminders';
+import {
+  askToRemind,
+  refreshReminders,
+  reminderStatus,
+  watchReminderStatus,
+  type ReminderStatus,
+} from '@/store/reminders';
 
-const useReminderStatus = (): ReminderStatus | undefined => useSyncExternalStore(watchReminderStatus, reminderStatus);
+const useReminderStatus = (): ReminderStatus | undefined =>
+  useSyncExternalStore(watchReminderStatus, reminderStatus);
 
 /** Whether this device will remind the user, and what to do if not. */
 export function ReminderNotice(): ReactNode {
   const { t } = useTranslation();
   const status = useReminderStatus();
   if (!status) return null;
-  const { state, next, cause } = status;
-  if (state === 'unsupported') return <Notice message={t('records.reminders.unsupported')} testID="reminders" />;
+  const { state, next, cause = '' } = status;
+  if (state === 'unsupported')
+    return <Notice message={t('records.reminders.unsupported')} testID="reminders" />;
   if (state === 'allowed') {
     const message = next
       ? t('records.reminders.next', { date: formatDay(next.at), title: next.title })
@@ -32,7 +40,12 @@ export function ReminderNotice(): ReactNode {
     } as const
   )[state];
   return (
-    <Notice hue="orange" icon="notifications-off" message={t(`records.reminders.${state}`, { cause })} testID="reminders">
+    <Notice
+      hue="orange"
+      icon="notifications-off"
+      message={t(`records.reminders.${state}`, { cause })}
+      testID="reminders"
+    >
       <Button label={label} onPress={() => void remedy().catch(announceFailure)} />
     </Notice>
   );

@@ -17,7 +17,11 @@ type Removal = Pick<RowRecord, 'name' | 'confirmDelete' | 'onDelete'>;
 // Rows call the store directly: a mutation hook in each would add a subscription to every row.
 const UNTRACKED = { track: false };
 
-function removal(name: string, consequences: () => (string | false)[], remove: () => Promise<RecordKey>): Removal {
+function removal(
+  name: string,
+  consequences: () => (string | false)[],
+  remove: () => Promise<RecordKey>,
+): Removal {
   return {
     name,
     confirmDelete: () =>
@@ -40,9 +44,11 @@ async function removeOne(entity: 'credential' | 'employment', id: string): Promi
 }
 
 /** Two licences often share a title, so the number is part of the name. */
-export const nameOf = ({ title, reference }: Credential): string => (reference ? `${title} (${reference})` : title);
+export const nameOf = ({ title, reference }: Credential): string =>
+  reference ? `${title} (${reference})` : title;
 
-export const periodLabel = (period: Credential): string => t(period.renewalOf ? 'records.renewal' : 'records.firstIssue');
+export const periodLabel = (period: Credential): string =>
+  t(period.renewalOf ? 'records.renewal' : 'records.firstIssue');
 
 export const holdingRemoval = (holding: Holding, holdings: readonly Holding[]): Removal =>
   removal(

@@ -46,7 +46,11 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
           <Card
             testID={`row-${record.id}`}
             onPress={row.onTap}
-            accessibilityActions={record.extra ? [...SCREEN_READER_ACTIONS, { name: 'extra', label: record.extra.label }] : SCREEN_READER_ACTIONS}
+            accessibilityActions={
+              record.extra
+                ? [...SCREEN_READER_ACTIONS, { name: 'extra', label: record.extra.label }]
+                : SCREEN_READER_ACTIONS
+            }
             onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as RowAction)}
             style={styles.card}
           >

@@ -37,14 +37,17 @@ const handedOver = new Map<string, string>();
 /** Makes the phone's pending notifications exactly these. */
 export async function setReminders(reminders: readonly Reminder[]): Promise<void> {
   const wanted = new Set(reminders.map(({ key }) => key));
-  const pending = new Set((await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier));
+  const pending = new Set(
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  );
   for (const key of pending) if (!wanted.has(key)) await Notifications.cancelScheduledNotificationAsync(key);
 
   await createChannel();
   for (const { key, recordId, at, title, body } of reminders) {
     const date = Date.parse(momentsOf(at)[0]);
     const version = `${date} ${title}`;
-    if (date < Date.now() + LEAST_NOTICE_MS || (pending.has(key) && handedOver.get(key) === version)) continue;
+    if (date < Date.now() + LEAST_NOTICE_MS || (pending.has(key) && handedOver.get(key) === version))
+      continue;
     await Notifications.scheduleNotificationAsync({
       identifier: key,
       content: { title, body, sound: true, data: { recordId } },

@@ -42,10 +42,19 @@ export const credentialValues = (record: Edit<'credential'> & Pick<Credential, '
   }) as CredentialValues;
 
 /** Most engineers hold one licence, so a new rating starts out endorsed on it. */
-export function newCredentialValues(kind: CredentialKind, id: string, holdings: readonly Holding[]): CredentialValues {
+export function newCredentialValues(
+  kind: CredentialKind,
+  id: string,
+  holdings: readonly Holding[],
+): CredentialValues {
   const [licence, another] = kind === 'typeRating' ? licencesAmong(holdings) : [];
   const endorsement = licence && !another && { licenceId: licence.id, issuer: licence.current.issuer };
-  return credentialValues({ id, kind, title: kind === 'lwtr' ? t('records.lwtr.usualTitle') : '', ...endorsement });
+  return credentialValues({
+    id,
+    kind,
+    title: kind === 'lwtr' ? t('records.lwtr.usualTitle') : '',
+    ...endorsement,
+  });
 }
 
 /** 29 February becomes the 28th in a year that has none. */

@@ -35,7 +35,9 @@ export function validityInWords(period: Period, outlook: Outlook): string {
 }
 
 export const periodInWords = ({ issueDate, expiryDate }: Period): string =>
-  expiryDate ? formatDaySpan(issueDate, expiryDate) : t('records.card.noExpiry', { date: formatDay(issueDate) });
+  expiryDate
+    ? formatDaySpan(issueDate, expiryDate)
+    : t('records.card.noExpiry', { date: formatDay(issueDate) });
 
 const NEVER = '9999';
 

@@ -31,7 +31,9 @@ export const recordsApi = logbookApi.injectEndpoints({
       structuralSharing: false,
     }),
     aircraftModels: build.query(reading(listModels, 'aircraft', 'task')),
-    workByModel: build.query(reading((db, today: string) => workByModel(db, last24Months(today)), 'aircraft', 'task', 'workSession')),
+    workByModel: build.query(
+      reading((db, today: string) => workByModel(db, last24Months(today)), 'aircraft', 'task', 'workSession'),
+    ),
     saveCredential: build.mutation(writing(saveCredential)),
     saveEmployment: build.mutation(writing(saveEmployment)),
     deleteHolding: build.mutation(writing(deleteHolding)),

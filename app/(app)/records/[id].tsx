@@ -15,7 +15,9 @@ export default function RecordScreen(): ReactNode {
     if (job) return <EmploymentEditor job={job} />;
     const holding = holdingWith(id, holdings);
     const period = holding?.periods.find((each) => each.id === id);
-    return period ? <CredentialEditor initial={credentialValues(period)} holdings={holdings} holding={holding} /> : null;
+    return period ? (
+      <CredentialEditor initial={credentialValues(period)} holdings={holdings} holding={holding} />
+    ) : null;
   }
 
   return <EditorLoader key={id} editorFor={editorFor} />;

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReminderNotice } from '@/components/records/ReminderNotice';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { Row } from '@/components/ui/Row';
@@ -17,6 +18,7 @@ export default function SettingsScreen(): ReactNode {
 
         <SectionLabel>{t('settings.reminders')}</SectionLabel>
         <ReminderDaysRow />
+        <ReminderNotice />
 
         <SectionLabel>{t('sync.title')}</SectionLabel>
         <SyncSection />

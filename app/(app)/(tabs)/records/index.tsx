@@ -20,7 +20,9 @@ export default function RecordsScreen(): ReactNode {
     <Screen
       tab
       title={t('records.title')}
-      actions={<IconButton filled icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />}
+      actions={
+        <IconButton filled icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />
+      }
     >
       <KindChips selected={tab} onSelect={(chosen) => router.setParams({ tab: chosen })} />
       <Loaded query={query}>{(records) => <RecordList records={records} tab={tab} />}</Loaded>
