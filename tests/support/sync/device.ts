@@ -52,11 +52,14 @@ export class Device {
     this.engine = new SyncEngine(this.needs);
   }
 
-  call(request) {
+  async call(request) {
     const { method, url, headers, data } = request;
     const deliver = async () => {
       const reply = await this.fake.handle({ method, url, authorization: headers.Authorization, body: data });
-      return { status: reply.status, data: Buffer.isBuffer(reply.body) ? reply.body : JSON.stringify(reply.body) };
+      return {
+        status: reply.status,
+        data: Buffer.isBuffer(reply.body) ? reply.body : JSON.stringify(reply.body),
+      };
     };
     return this.onCall(request, deliver);
   }
@@ -74,7 +77,9 @@ export class Device {
 
   async all(entity) {
     const table = RECORD_TABLES[entity];
-    const rows = await this.logbook.read((db) => db.select({ data: table.data }).from(table).orderBy(table.id));
+    const rows = await this.logbook.read((db) =>
+      db.select({ data: table.data }).from(table).orderBy(table.id),
+    );
     return rows.map(({ data }) => data);
   }
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
 import * as protocol from '../../../lib/sync/protocol';
 
 const refusal = (status, error) => ({ status, body: { error, message: error.replaceAll('_', ' ') } });
@@ -32,7 +31,7 @@ export class FakeServer {
     const { pathname, searchParams } = new URL(url, 'http://fake.test');
     const call = `${method.toUpperCase()} ${pathname}`;
     this.calls.push(call);
-    if (this.delayMs) await sleep(this.delayMs);
+    if (this.delayMs) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
     if (this.failWith) return refusal(this.failWith, 'set_to_fail');
     try {
       return this.route(call, searchParams, authorization?.replace('Bearer ', ''), body);
