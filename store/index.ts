@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { logbookApi } from './api/logbookApi';
+import { backupSlice } from './backupSlice';
 import { logbook } from './logbook';
 import { preferencesSlice } from './preferencesSlice';
 import { syncSlice } from './syncSlice';
@@ -7,6 +8,7 @@ import { syncSlice } from './syncSlice';
 export const store = configureStore({
   reducer: {
     [logbookApi.reducerPath]: logbookApi.reducer,
+    backup: backupSlice.reducer,
     preferences: preferencesSlice.reducer,
     sync: syncSlice.reducer,
   },

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportOffer } from '@/components/backup/ImportOffer';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { ProfileFields } from '@/components/settings/ProfileFields';
@@ -25,6 +26,7 @@ export default function OnboardingScreen(): ReactNode {
       buttons={<Button grow label={t('onboarding.start')} onPress={start} />}
     >
       <Txt tone="muted">{t('onboarding.intro')}</Txt>
+      <ImportOffer />
       <ProfileFields />
 
       <SectionLabel>{t('onboarding.offers')}</SectionLabel>

@@ -5,6 +5,7 @@ import { ICON_FONT } from '@/components/ui/Icon';
 import { ErrorState } from '@/components/ui/States';
 import { CODE_FONT } from '@/lib/theme';
 import { useProfileQuery } from '@/store/api/profileApi';
+import { sweepKilledImport } from '@/store/backupSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { loadPreferences } from '@/store/preferencesSlice';
 
@@ -29,6 +30,7 @@ export function LaunchGate({ children }: LaunchGateProps): ReactNode {
 
   useEffect(() => {
     void dispatch(loadPreferences());
+    void dispatch(sweepKilledImport());
     // Without its fonts the app is plainer but whole.
     void Promise.allSettled([loadAsync(FONTS)]).then(() => setFontsSettled(true));
   }, [dispatch]);

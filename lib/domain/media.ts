@@ -25,10 +25,20 @@ function refsOf(record: unknown): unknown[] {
   return MEDIA_FIELDS.flatMap((field) => (record as Record<string, unknown>)[field]);
 }
 
-/** Each file that a record names, once. A sign-off entry names them in its snapshot of the task. */
+/** A record's references to files, usable or not. A sign-off entry has them in its snapshot of the task. */
+export function fileRefsOf(record: object): unknown[] {
+  return [...refsOf(record), ...refsOf('task' in record ? record.task : null)].filter(Boolean);
+}
+
+/** Each stored file that a record names, once. */
 export function mediaIdsOf(record: object): string[] {
-  const refs = [...refsOf(record), ...refsOf('task' in record ? record.task : null)];
-  return [...new Set(refs.map(mediaIdOf).filter((id) => id !== null))];
+  return [
+    ...new Set(
+      fileRefsOf(record)
+        .map(mediaIdOf)
+        .filter((id) => id !== null),
+    ),
+  ];
 }
 
 export type MediaType = 'image/jpeg' | 'image/png' | 'image/gif' | 'image/webp' | 'application/pdf';

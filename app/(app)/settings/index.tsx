@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '@/components/records/ReminderNotice';
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { Row } from '@/components/ui/Row';
@@ -22,6 +23,8 @@ export default function SettingsScreen(): ReactNode {
 
         <SectionLabel>{t('sync.title')}</SectionLabel>
         <SyncSection />
+
+        <BackupSettings />
 
         <SectionLabel>{t('settings.about')}</SectionLabel>
         <Row

@@ -5,6 +5,7 @@ export { dashboard } from './dashboard';
 export { problems } from './problems';
 
 export { terms } from './terms';
+export { backup } from './backup';
 
 export { media } from './media';
 

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { formatMoment, wallAt } from '@/lib/domain/time';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { BackupProgress } from './BackupProgress';
+import { runExport, runImport } from './outcomes';
+
+export function BackupSettings(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const progress = useAppSelector((state) => state.backup.progress);
+  const lastExportAt = useAppSelector((state) => state.preferences.lastExportAt);
+  const lastExport = lastExportAt
+    ? t('backup.lastExport', { date: formatMoment(wallAt(Date.parse(lastExportAt))) })
+    : t('backup.neverExported');
+  return (
+    <>
+      <SectionLabel>{t('backup.section')}</SectionLabel>
+      {progress ? (
+        <BackupProgress {...progress} />
+      ) : (
+        <>
+          <Row
+            icon="share"
+            title={t('backup.exportTitle')}
+            subtitle={lastExport}
+            trailing={
+              <Button kind="secondary" label={t('backup.export')} onPress={() => void runExport(dispatch)} />
+            }
+          />
+          <Row
+            icon="download"
+            hue="green"
+            title={t('backup.importTitle')}
+            subtitle={t('backup.importHint')}
+            trailing={
+              <Button kind="secondary" label={t('backup.import')} onPress={() => void runImport(dispatch)} />
+            }
+          />
+        </>
+      )}
+    </>
+  );
+}

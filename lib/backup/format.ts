@@ -1,0 +1,64 @@
+import type { Entity } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
+
+export const RECORDS_FILE = 'logbook.json';
+export const MEDIA_FOLDER = 'media/';
+
+/** The array of `logbook.json` that holds each entity. The profile is a single object. */
+export const ARRAY_NAMES = {
+  aircraft: 'aircraft',
+  task: 'tasks',
+  workSession: 'workSessions',
+  signOff: 'signOffs',
+  credential: 'credentials',
+  employment: 'employments',
+  note: 'notes',
+} as const satisfies Record<Exclude<Entity, 'profile'>, string>;
+
+export const LISTED_ENTITIES = Object.keys(ARRAY_NAMES) as (keyof typeof ARRAY_NAMES)[];
+
+/** Records that sync brought from a newer app and this one cannot read. */
+export const FOREIGN_ARRAY = 'foreignRecords';
+
+export const MEGABYTE = 1024 * 1024;
+/** Hermes holds no string of more than 256 million characters. */
+export const MOST_RECORDS_MEGABYTES = 250;
+/** These two keep a backup within the classic zip format, which is all that jszip writes. */
+export const MOST_UNPACKED_MEGABYTES = 4_000;
+export const MOST_FILES = 60_000;
+export const MOST_NESTING = 32;
+
+const UNRECOGNISED = 'UnrecognisedFile';
+
+/** The chosen file is no usable backup. The message is the cause. */
+export class UnrecognisedFile extends Error {
+  override name = UNRECOGNISED;
+}
+
+/** Also knows the error after the store has flattened it. */
+export const isUnrecognised = (error: { name?: string }): boolean => error.name === UNRECOGNISED;
+
+export interface BackupSize {
+  recordsBytes?: number;
+  unpackedBytes?: number;
+  files?: number;
+}
+
+/** The limit that a backup passes, in words. Export asks too, so it never writes what import would refuse. */
+export function limitPassed({
+  recordsBytes = 0,
+  unpackedBytes = 0,
+  files = 0,
+}: BackupSize): string | undefined {
+  if (files > MOST_FILES) return t('backup.limits.files', { limit: MOST_FILES });
+  if (recordsBytes > MOST_RECORDS_MEGABYTES * MEGABYTE)
+    return t('backup.limits.records', { limit: MOST_RECORDS_MEGABYTES });
+  if (unpackedBytes > MOST_UNPACKED_MEGABYTES * MEGABYTE)
+    return t('backup.limits.unpacked', { limit: MOST_UNPACKED_MEGABYTES });
+  return undefined;
+}
+
+export function refuseOversize(size: BackupSize): void {
+  const limit = limitPassed(size);
+  if (limit) throw new UnrecognisedFile(limit);
+}

@@ -1,0 +1,3 @@
+// Loaded by `import()` alone, so that jszip is a chunk of its own.
+export { exportBackup } from './exportBackup';
+export { importBackup } from './importBackup';
