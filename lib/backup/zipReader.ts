@@ -139,6 +139,7 @@ async function unzipAlone(zip: Uint8Array, size: number, advance?: Advance): Pro
     filled += chunk.length;
   };
   await drain(file.internalStream('uint8array'), take, advance);
+  if (filled < size) throw new RangeError('Shorter than it claims');
   // jszip's own check unpacks without a bound, so it comes second.
   await JSZip.loadAsync(zip, { checkCRC32: true });
   return bytes;
