@@ -15,6 +15,8 @@ export { settings } from './settings';
 export { scan } from './scan';
 export { onboarding } from './onboarding';
 
+export { reports } from './reports';
+
 export { aircraft } from './aircraft';
 export { swipe } from './swipe';
 

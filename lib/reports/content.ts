@@ -1,0 +1,73 @@
+import { count, eq, sql, type SQL } from 'drizzle-orm';
+import { findProfile } from '@/lib/db/profile';
+import { findRecord } from '@/lib/db/recordRows';
+import { inBatches, type Db } from '@/lib/db/sql';
+import { taskFacts, tasks } from '@/lib/db/tables';
+import { taskConditions } from '@/lib/db/taskConditions';
+import { findTask, findTaskDetails, type TaskDetails } from '@/lib/db/taskDetails';
+import type { Aircraft, Profile } from '@/lib/domain/records';
+import { RuleError } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
+import { MOST_CHARACTERS, refusalOf, type ReportRequest } from './request';
+
+/** All that a report prints, read in one turn so that no edit falls between its parts. */
+export interface ReportContent {
+  request: ReportRequest;
+  /** Absent for all aircraft. */
+  aircraft?: Aircraft;
+  profile: Profile | null;
+  tasks: TaskDetails[];
+}
+
+interface Selection {
+  aircraft?: Aircraft;
+  where: SQL | undefined;
+}
+
+async function selectionOf(db: Db, request: ReportRequest): Promise<Selection> {
+  const { aircraftId, from, to, categories, drafts } = request;
+  const aircraft = aircraftId ? await findRecord(db, 'aircraft', aircraftId) : undefined;
+  if (aircraftId && !aircraft) throw new RuleError(t('problems.missingRecord'));
+  const where = taskConditions({
+    from,
+    to,
+    categories,
+    statuses: drafts ? undefined : ['completed', 'signed'],
+    registration: aircraft?.registration,
+  });
+  return { aircraft, where };
+}
+
+const countWhere = async (db: Db, where: SQL | undefined): Promise<number> =>
+  (await db.select({ found: count() }).from(taskFacts).where(where))[0]?.found ?? 0;
+
+export const countReportTasks = async (db: Db, request: ReportRequest): Promise<number> =>
+  countWhere(db, (await selectionOf(db, request)).where);
+
+async function oneTask(db: Db, id: string): Promise<TaskDetails> {
+  const details = await findTask(db, id);
+  if (!details) throw new RuleError(t('common.notFound'));
+  if (details.task.deleted) throw new RuleError(t('reports.taskDeleted'));
+  return details;
+}
+
+/** Refuses a report that is too large before it reads any task. */
+export async function findReportContent(db: Db, request: ReportRequest): Promise<ReportContent> {
+  const profile = await findProfile(db);
+  if (request.taskId) return { request, profile, tasks: [await oneTask(db, request.taskId)] };
+
+  const { aircraft, where } = await selectionOf(db, request);
+  const refusal = refusalOf(request.format, await countWhere(db, where));
+  if (refusal) throw new RuleError(refusal);
+  const rows = await db
+    .select({ id: tasks.id, characters: sql<number>`length(${tasks.data})` })
+    .from(taskFacts)
+    .innerJoin(tasks, eq(tasks.seq, taskFacts.seq))
+    .where(where);
+  if (rows.reduce((total, row) => total + row.characters, 0) > MOST_CHARACTERS)
+    throw new RuleError(t('reports.tooLong'));
+
+  const found: TaskDetails[] = [];
+  for (const ids of inBatches(rows.map(({ id }) => id))) found.push(...(await findTaskDetails(db, ids)));
+  return { request, aircraft, profile, tasks: found };
+}

@@ -1,0 +1,79 @@
+import type { TaskDetails } from '@/lib/db/taskDetails';
+import { sumHours } from '@/lib/domain/numbers';
+import { signingOf } from '@/lib/domain/signing';
+import { workDaysOf, type WorkDay } from '@/lib/domain/workDays';
+import type { ReportRequest } from './request';
+
+export interface Signature {
+  name?: string;
+  licence?: string;
+  at?: string;
+}
+
+/** A task as a report counts it. */
+export interface Entry extends TaskDetails {
+  /** Those inside the report's period, so that the hours and days of its parts add up. */
+  days: WorkDay[];
+  hours: number;
+  /** Also those outside the period. */
+  wholeHours: number;
+  standing: 'signed' | 'disputed' | 'unsigned' | 'draft';
+  /** Only for a signing that is not in dispute. */
+  signature?: Signature;
+  /** As at signing, for a signed task. Blank while sync has yet to bring the aircraft. */
+  registration: string;
+}
+
+type Period = Pick<ReportRequest, 'from' | 'to'>;
+
+function standingOf({ task, disputedIds }: TaskDetails): Entry['standing'] {
+  if (disputedIds.length > 0) return 'disputed';
+  return task.status === 'completed' ? 'unsigned' : task.status;
+}
+
+function entryOf(details: TaskDetails, { from = '0000', to = '9999' }: Period): Entry {
+  const { task, shifts, history, aircraft } = details;
+  const worked = workDaysOf(task, shifts);
+  const days = worked.filter(({ day }) => day >= from && day <= to);
+  const standing = standingOf(details);
+  const signing = standing === 'signed' ? signingOf(task, history) : undefined;
+  // An imported task can be signed and have no history.
+  const signature = signing
+    ? { name: signing.signerName || task.signedBy, licence: signing.licenceNumber, at: task.signedAt }
+    : { name: task.signedBy, licence: task.signerLicence, at: task.signedAt };
+  return {
+    ...details,
+    days,
+    hours: sumHours(days),
+    wholeHours: sumHours(worked),
+    standing,
+    signature: standing === 'signed' ? signature : undefined,
+    registration: signing?.registration || (aircraft?.registration ?? ''),
+  };
+}
+
+/** By the first day counted, then by start. The id keeps the order the same on every device. */
+export const entriesOf = (tasks: readonly TaskDetails[], period: Period): Entry[] =>
+  tasks
+    .map((details) => {
+      const entry = entryOf(details, period);
+      return { entry, day: Date.parse(entry.days[0]?.day ?? ''), start: Date.parse(entry.task.startAt) };
+    })
+    .sort((a, b) => a.day - b.day || a.start - b.start || (a.entry.task.id < b.entry.task.id ? -1 : 1))
+    .map(({ entry }) => entry);
+
+export interface Totals {
+  tasks: number;
+  hours: number;
+  days: number;
+  unsigned: number;
+  disputed: number;
+}
+
+export const totalsOf = (entries: readonly Entry[]): Totals => ({
+  tasks: entries.length,
+  hours: sumHours(entries),
+  days: new Set(entries.flatMap(({ days }) => days.map(({ day }) => day))).size,
+  unsigned: entries.filter(({ standing }) => standing === 'unsigned' || standing === 'draft').length,
+  disputed: entries.filter(({ standing }) => standing === 'disputed').length,
+});
