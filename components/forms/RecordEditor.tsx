@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { goBack, type ScreenProps } from '@/components/ui/Screen';
 import { announce } from '@/components/ui/toasts';
 import { useFormScope } from './FormScope';
 import { FormScreen } from './FormScreen';
+import { useBrowserLeave } from './useBrowserLeave';
 import { useRecordForm } from './useRecordForm';
 
 interface RecordEditorProps<Values extends FieldValues, Edit> extends Omit<ScreenProps, 'footer' | 'tab'> {
@@ -29,12 +30,13 @@ export function RecordEditor<Values extends FieldValues, Edit>({
 }: RecordEditorProps<Values, Edit>): ReactNode {
   const { t } = useTranslation();
   const editor = useRecordForm(initial, read);
-  const saved = useRef(false);
+  /** Saved or discarded. */
+  const settled = useRef(false);
 
   const saveAndLeave = (): void =>
     void editor.submit(async (values) => {
-      if (saved.current || (await save(read(values))) === false) return;
-      saved.current = true;
+      if (settled.current || (await save(read(values))) === false) return;
+      settled.current = true;
       announce(t('common.saved'));
       goBack(screen.backTo);
     });
@@ -45,32 +47,35 @@ export function RecordEditor<Values extends FieldValues, Edit>({
       of={editor}
       buttons={<Button grow label={t('common.save')} onPress={saveAndLeave} />}
     >
-      <LeaveGuard saved={saved} />
+      <LeaveGuard settledRef={settled} />
       {children}
     </FormScreen>
   );
 }
 
 interface LeaveGuardProps {
-  saved: RefObject<boolean>;
+  settledRef: RefObject<boolean>;
 }
 
 /** A component of its own, so that the first keystroke redraws only this. */
-function LeaveGuard({ saved }: LeaveGuardProps): ReactNode {
+function LeaveGuard({ settledRef }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: useFormScope().form.control });
 
+  const mayLeave = useCallback(async () => {
+    settledRef.current ||= !!(await ask({
+      title: t('common.leave.title'),
+      message: t('common.leave.message'),
+      answers: [{ value: 'discard', label: t('common.leave.discard'), kind: 'danger' }],
+      cancelLabel: t('common.leave.stay'),
+    }));
+    return settledRef.current;
+  }, [settledRef, t]);
+
   usePreventRemove(isDirty, async ({ data }) => {
-    const leaving =
-      saved.current ||
-      (await ask({
-        title: t('common.leave.title'),
-        message: t('common.leave.message'),
-        answers: [{ value: 'discard', label: t('common.leave.discard'), kind: 'danger' }],
-        cancelLabel: t('common.leave.stay'),
-      }));
-    if (leaving) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
+  useBrowserLeave(isDirty, mayLeave);
   return null;
 }

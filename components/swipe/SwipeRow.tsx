@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
+import { claimTouch } from './claimTouch';
 import { createRowController, type RowAction, type RowMotion, type RowRecord } from './rowController';
 import { Fold, SwipeBackdrop } from './SwipeBackdrop';
 import { useSwipeGesture } from './useSwipeGesture';
@@ -35,7 +36,7 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
   const foldsFrom = motion?.foldsFrom;
   const folded = foldsFrom !== undefined;
   return (
-    <View collapsable={false} style={motion && styles.clipped}>
+    <View ref={claimTouch} collapsable={false} style={motion && styles.clipped}>
       {folded ? (
         <Fold height={foldsFrom} />
       ) : (

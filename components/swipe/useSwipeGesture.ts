@@ -15,6 +15,8 @@ const NOBODY = -1;
 /** The gesture that has the finger, so that a second finger cannot move a second row. */
 const mover = makeMutable(NOBODY);
 
+export const isSwiping = (): boolean => mover.get() !== NOBODY;
+
 /** For a row that leaves the screen under the finger, and so never hears it lift. */
 export const dropSwipe = (): void => mover.set(NOBODY);
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { messageOf } from '@/lib/domain/ruleError';
@@ -14,8 +14,11 @@ interface NoteProps {
   onUndo?: () => Promise<unknown>;
 }
 
-const show = (props: NoteProps, visibilityTime: number): void =>
+function show(props: NoteProps, visibilityTime: number): void {
   Toast.show({ type: 'note', props, visibilityTime });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(props.message);
+}
 
 export const announce = (message: string): void => show({ message }, 2_500);
 
@@ -27,6 +30,11 @@ export const offerUndo = (message: string, onUndo: () => Promise<unknown>): void
 
 function Note({ message, failed, onUndo }: NoteProps): ReactNode {
   const styles = useStyles();
+  const button = useRef<View>(null);
+  // The row that had the focus is gone, and tabbing through the rest of its list would outlast the offer.
+  useEffect(() => {
+    if (Platform.OS === 'web') (button.current as HTMLElement | null)?.focus({ preventScroll: true });
+  }, [onUndo]);
   const undo = (): void => {
     Toast.hide();
     onUndo?.().catch(announceFailure);
@@ -42,7 +50,7 @@ function Note({ message, failed, onUndo }: NoteProps): ReactNode {
         {message}
       </Txt>
       {onUndo && (
-        <Touchable aria-label={t('common.undo')} onPress={undo} style={styles.undo}>
+        <Touchable ref={button} aria-label={t('common.undo')} onPress={undo} style={styles.undo}>
           <Txt variant="strong" style={[styles.ink, styles.undoLabel]}>
             {t('common.undo')}
           </Txt>
