@@ -1,4 +1,5 @@
-import { hoursByDay } from '@/lib/db/hours';
+import { aircraftFigures } from '@/lib/db/aircraftAnalytics';
+import { hoursTrend } from '@/lib/db/hours';
 import { countByCategory, loggedWork } from '@/lib/db/taskCounts';
 import { logbookApi, reading } from './logbookApi';
 
@@ -6,8 +7,10 @@ export const analyticsApi = logbookApi.injectEndpoints({
   endpoints: (build) => ({
     loggedWork: build.query(reading(loggedWork, 'aircraft', 'task', 'workSession')),
     categoryCounts: build.query(reading(countByCategory, 'task', 'workSession')),
-    hoursByDay: build.query(reading(hoursByDay, 'task', 'workSession', 'aircraft')),
+    trend: build.query(reading(hoursTrend, 'task', 'workSession')),
+    aircraftFigures: build.query(reading(aircraftFigures, 'aircraft', 'task', 'workSession')),
   }),
 });
 
-export const { useLoggedWorkQuery, useCategoryCountsQuery, useHoursByDayQuery } = analyticsApi;
+export const { useLoggedWorkQuery, useCategoryCountsQuery, useTrendQuery, useAircraftFiguresQuery } =
+  analyticsApi;

@@ -4,6 +4,7 @@ import { FirstAircraft } from '@/components/dashboard/FirstAircraft';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { QuickActions } from '@/components/dashboard/QuickActions';
 import { RecentTasks } from '@/components/dashboard/RecentTasks';
+import { TrendCard } from '@/components/dashboard/TrendCard';
 import { ExpiringRecords } from '@/components/records/ExpiringRecords';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { Page, Screen } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export default function DashboardScreen(): ReactNode {
         <Greeting />
         {empty ? <FirstAircraft /> : <RecentTasks />}
         <ExpiringRecords />
+        {logged && (!empty || logged.sessions) && <TrendCard />}
       </Page>
     </Screen>
   );

@@ -1,6 +1,7 @@
 export { common } from './common';
 
 export { dashboard } from './dashboard';
+export { analytics, charts, hours } from './hours';
 
 export { problems } from './problems';
 

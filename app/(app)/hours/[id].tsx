@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SessionEditor, SignedSession } from '@/components/hours/SessionEditor';
+import { LoadedScreen } from '@/components/ui/Screen';
+import type { SessionEntry } from '@/lib/db/workSessions';
+import { useSessionQuery } from '@/store/api/sessionsApi';
+
+export default function SessionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const title = t('hours.edit');
+  return (
+    <LoadedScreen<SessionEntry> title={title} backTo="/hours" query={useSessionQuery(id)}>
+      {(entry) =>
+        entry.task?.signed ? <SignedSession {...entry} /> : <SessionEditor title={title} {...entry} />
+      }
+    </LoadedScreen>
+  );
+}

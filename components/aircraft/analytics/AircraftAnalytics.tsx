@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlotsFailure } from '@/components/charts/lazyPlots';
+import { MovableHours } from '@/components/charts/MovableHours';
+import { Card } from '@/components/ui/Card';
+import { Page } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { EmptyState, Loaded } from '@/components/ui/States';
+import { MONTHS_IN_VIEW } from '@/lib/db/aircraftAnalytics';
+import type { TaskLink } from '@/lib/domain/taskFilter';
+import { useAircraftFiguresQuery } from '@/store/api/analyticsApi';
+import { CategorySplit } from './CategorySplit';
+import { ChapterBars } from './ChapterBars';
+
+interface AircraftAnalyticsProps {
+  registration: string;
+}
+
+export function AircraftAnalytics({ registration }: AircraftAnalyticsProps): ReactNode {
+  const { t } = useTranslation();
+  const figures = useAircraftFiguresQuery(registration);
+  // The task list is a tab under this screen. Pushing it would stack a second set of tabs.
+  const openTasks = (link: TaskLink): void =>
+    router.dismissTo({ pathname: '/tasks', params: { registration, ...link } });
+
+  return (
+    <Loaded query={figures}>
+      {({ chapters, categories, months }) => (
+        <Page>
+          <PlotsFailure />
+          {chapters.length > 0 && (
+            <>
+              <SectionLabel>{t('analytics.chapters')}</SectionLabel>
+              <ChapterBars chapters={chapters} onOpen={(ata) => openTasks({ ata })} />
+            </>
+          )}
+          {months ? (
+            <>
+              <SectionLabel>{t('hours.trend')}</SectionLabel>
+              <Card>
+                <MovableHours
+                  {...months}
+                  fixedCount={MONTHS_IN_VIEW}
+                  onPressBucket={({ from, to }) => openTasks({ from, to })}
+                />
+              </Card>
+            </>
+          ) : (
+            <EmptyState
+              icon="bar-chart"
+              title={t('analytics.emptyTitle')}
+              message={t('analytics.emptyMessage')}
+            />
+          )}
+          {chapters.length > 0 && (
+            <>
+              <SectionLabel>{t('analytics.split')}</SectionLabel>
+              <CategorySplit counts={categories} onOpen={(category) => openTasks({ category })} />
+            </>
+          )}
+        </Page>
+      )}
+    </Loaded>
+  );
+}

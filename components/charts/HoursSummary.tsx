@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Line } from '@/components/ui/Line';
+import { Txt } from '@/components/ui/Txt';
+import { formatBucketSpan, type HoursSeries } from '@/lib/domain/buckets';
+import { formatHours, sumHours } from '@/lib/domain/numbers';
+
+/** The span of these buckets and their total. Without buckets it keeps its size. */
+export function HoursSummary({ unit, buckets }: HoursSeries): ReactNode {
+  const { t } = useTranslation();
+  const [from, to] = [buckets[0]?.from, buckets.at(-1)?.to];
+  return (
+    <View accessible aria-live="polite">
+      <Line spread>
+        <Txt variant="title" testID="hours-total">
+          {from ? formatHours(sumHours(buckets)) : '–'}
+        </Txt>
+        <Txt variant="caption" tone="muted">
+          {t(`charts.per.${unit}`)}
+        </Txt>
+      </Line>
+      <Txt variant="small" tone="muted" testID="hours-span">
+        {from && to ? formatBucketSpan(unit, { from, to }) : t('common.loading')}
+      </Txt>
+    </View>
+  );
+}

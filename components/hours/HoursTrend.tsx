@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PlotsFailure } from '@/components/charts/lazyPlots';
+import { MovableHours } from '@/components/charts/MovableHours';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Line } from '@/components/ui/Line';
+import { ErrorState } from '@/components/ui/States';
+import { useToday } from '@/components/ui/useToday';
+import { NO_HOURS } from '@/lib/domain/buckets';
+import { TREND_RANGES, type TrendRange } from '@/lib/domain/trend';
+import { space } from '@/lib/theme';
+import { useTrendQuery } from '@/store/api/analyticsApi';
+
+export function HoursTrend(): ReactNode {
+  const { t } = useTranslation();
+  const [range, setRange] = useState<TrendRange>('month');
+  const { data: trend, error, refetch } = useTrendQuery({ range, today: useToday() });
+  const { unit, buckets } = trend ?? NO_HOURS;
+  return (
+    <View style={styles.trend}>
+      <Line role="radiogroup" aria-label={t('hours.range')}>
+        {TREND_RANGES.map((each) => (
+          <Chip
+            key={each}
+            label={t(`hours.ranges.${each}`)}
+            selected={each === range}
+            onPress={() => setRange(each)}
+            testID={`option-${each}`}
+            style={styles.range}
+          />
+        ))}
+      </Line>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Card>
+          <MovableHours name={trend?.range} unit={unit} buckets={buckets} />
+        </Card>
+      )}
+      <PlotsFailure />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  trend: { gap: space.md },
+  range: { flexGrow: 1, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { STATUS_HUES } from '@/components/tasks/taskLooks';
+import { ask, confirmDelete } from '@/components/ui/dialogs';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { offerUndo } from '@/components/ui/toasts';
+import { Txt } from '@/components/ui/Txt';
+import type { SessionEntry } from '@/lib/db/workSessions';
+import { formatHours } from '@/lib/domain/numbers';
+import { joinPresent } from '@/lib/domain/text';
+import { formatDay } from '@/lib/domain/time';
+import { deletedApi } from '@/store/api/deletedApi';
+import { useAppDispatch } from '@/store/hooks';
+
+export const SessionRow = memo(function SessionRow({ session, registration, task }: SessionEntry): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id } = session;
+  const [date, hours] = [formatDay(session.date), formatHours(session.hours)];
+  const name = t('hours.name', { hours, date });
+  const about = joinPresent([task?.description, session.note], ' · ');
+  const edit = (): void => router.push(`/hours/${id}`);
+  const open = task ? (): void => router.push(`/tasks/${task.id}`) : edit;
+
+  async function mayDelete(): Promise<boolean> {
+    if (!task?.signed)
+      return confirmDelete(t('hours.deleteTitle', { name }), task && t('hours.deleteFromTask'));
+    const answers = [{ value: 'open', label: t('hours.openTask') }];
+    if (await ask({ title: t('hours.signedTitle'), message: t('hours.signed'), answers })) open();
+    return false;
+  }
+
+  async function remove(): Promise<void> {
+    const key = { entity: 'workSession', id } as const;
+    const { deleteRecord, restoreRecord } = deletedApi.endpoints;
+    await dispatch(deleteRecord.initiate(key, { track: false })).unwrap();
+    offerUndo(t('hours.deleted'), () => dispatch(restoreRecord.initiate(key, { track: false })).unwrap());
+  }
+
+  return (
+    <SwipeRow id={id} name={name} onOpen={open} onEdit={edit} confirmDelete={mayDelete} onDelete={remove}>
+      <View>
+        <Line spread>
+          <Txt variant="strong">{date}</Txt>
+          <Txt variant="strong" tone="action">
+            {hours}
+          </Txt>
+        </Line>
+        {!!about && (
+          <Txt variant="small" tone="muted" numberOfLines={2}>
+            {about}
+          </Txt>
+        )}
+        {!!registration && (
+          <Line spread>
+            <Txt variant="small" code>
+              {registration}
+            </Txt>
+            {task?.signed && <Pill label={t('terms.status.signed')} hue={STATUS_HUES.signed} />}
+          </Line>
+        )}
+      </View>
+    </SwipeRow>
+  );
+});

@@ -1,0 +1,48 @@
+export const hours = {
+  title: 'Hours',
+  trend: 'Man-hours trend',
+  range: 'Range',
+  ranges: { week: 'Week', month: 'Month', year: '1Y', fiveYears: '5Y', all: 'All' },
+  openHours: 'Open Hours',
+  sessions: 'Work sessions',
+  add: 'Add work session',
+  edit: 'Work session',
+  emptyTitle: 'No work sessions yet',
+  emptyMessage: 'The hours of your tasks are in the trend already. Add other time here, such as training.',
+  hours: 'Hours',
+  hoursHint: 'Such as 7.5, and at most 24',
+  noAircraft: 'No aircraft',
+  note: 'Note',
+  name: '{{hours}} on {{date}}',
+  bookedTo: 'Booked to the task “{{description}}”',
+  openTask: 'Open task',
+  signedTitle: 'These hours are signed',
+  signed: 'These hours are part of a signed task. Reopen the task to change them.',
+  deleteTitle: 'Delete {{name}}?',
+  deleteFromTask: 'The task’s total changes too. With no shifts left, it counts its own man-hours.',
+  deleted: 'Work session deleted',
+} as const;
+
+export const charts = {
+  failed: 'The chart could not be drawn. The figures are not affected.',
+  per: { day: 'Hours per day', week: 'Hours per week', month: 'Hours per month', year: 'Hours per year' },
+  figure: '{{name}}: {{value}}',
+  noHours: 'No hours',
+  onlyHighest: 'Highest, {{figure}}. Zoom in to hear each one',
+  earlier: 'Earlier',
+  later: 'Later',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+} as const;
+
+export const analytics = {
+  chapters: 'Tasks per ATA chapter',
+  allChapters: 'Show all {{total}} chapters',
+  fewerChapters: 'Show fewer',
+  split: 'Line, Base and Component',
+  tasks_one: '{{count}} task',
+  tasks_other: '{{count}} tasks',
+  share: '{{percent}}%',
+  emptyTitle: 'Nothing to chart yet',
+  emptyMessage: 'Log a task on this aircraft, and its chapters and hours will show here.',
+} as const;
