@@ -21,7 +21,7 @@ const mondayOf = (day: string): string => shiftDay(day, -((new Date(day).getUTCD
 export function planRange(range: Exclude<TrendRange, 'all'>, today: string): TrendPlan {
   if (range === 'week') return { unit: 'day', ...lastDays(7, today) };
   if (range === 'month') return { unit: 'day', ...lastDays(30, today) };
-  if (range === 'year') return { unit: 'week', from: mondayOf(lastDays(366, today).from), to: today };
+  if (range === 'year') return { unit: 'week', from: mondayOf(lastDays(365, today).from), to: today };
   return { unit: 'month', from: monthStart(today, -59), to: today };
 }
 
