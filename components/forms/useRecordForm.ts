@@ -23,6 +23,13 @@ export interface RecordForm<Values extends FieldValues> {
   frames: Map<string, View>;
 }
 
+const arriving = new WeakMap<object, Promise<unknown>>();
+
+/** Makes a submit wait for a value that is on its way into the form, such as a photo being resized. */
+export function holdSubmit(form: UseFormReturn, until: Promise<void>): void {
+  arriving.set(form.control, Promise.all([arriving.get(form.control), until]));
+}
+
 /** `check` throws a `RuleError` for bad values. While errors show, it reruns so that fixed ones clear. */
 export function useRecordForm<Values extends FieldValues>(
   initial: Values,
@@ -57,6 +64,7 @@ export function useRecordForm<Values extends FieldValues>(
     if (flagged.current.size > 0) form.clearErrors();
     flagged.current.clear();
     try {
+      if (arriving.has(form.control)) await arriving.get(form.control);
       await action(form.getValues());
       setFailure(undefined);
       return true;

@@ -1,5 +1,7 @@
 import { useRoute } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useFormScope } from '@/components/forms/FormScope';
+import { holdSubmit } from '@/components/forms/useRecordForm';
 import { pickImages, pickPdfs, recoverImages, type PickResult } from '@/lib/device/pickFiles';
 import { messageOf } from '@/lib/domain/ruleError';
 
@@ -23,6 +25,7 @@ interface FilePickerOptions {
 
 export function useFilePicker({ name, longestSide, multiple, onPicked }: FilePickerOptions): FilePicker {
   const route = useRoute();
+  const { form } = useFormScope();
   const [busy, setBusy] = useState(false);
   const [denied, setDenied] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -42,10 +45,14 @@ export function useFilePicker({ name, longestSide, multiple, onPicked }: FilePic
   useEffect(() => recover(), []);
 
   function pick(source: FileSource): void {
-    setBusy(true);
     setDenied(false);
     setProblem(undefined);
-    void receive(source === 'pdf' ? pickPdfs() : pickImages(source, request)).then(() => setBusy(false));
+    const onChosen = (): void => {
+      setBusy(true);
+      holdSubmit(form, received);
+    };
+    const picking = source === 'pdf' ? pickPdfs({ onChosen }) : pickImages(source, { ...request, onChosen });
+    const received = receive(picking).then(() => setBusy(false));
   }
 
   return { pick, busy, denied, problem };

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { isMediaId, MEDIA_HEADER_BYTES, mediaTypeOf, type MediaType } from '@/lib/domain/media';
@@ -6,6 +5,7 @@ import { t } from '@/lib/i18n';
 
 import { mediaArrived } from './mediaArrivals';
 import { checkStorable } from './mediaChecks';
+import { newId } from './newId';
 
 const folder = (): Directory => new Directory(Paths.document, 'media');
 
@@ -18,7 +18,7 @@ function storedFile(id: string): File | null {
 /** Stores a file whole or not at all: it gets its name only once every byte is written. */
 export async function writeMedia(id: string, bytes: Uint8Array): Promise<void> {
   checkStorable(id, bytes);
-  const partial = `${randomUUID()}.partial`;
+  const partial = `${newId()}.partial`;
   try {
     folder().create({ idempotent: true, intermediates: true });
     const file = new File(folder(), partial);

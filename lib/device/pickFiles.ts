@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -8,6 +7,7 @@ import { MAX_MEDIA_MEGABYTES, mediaRef, mediaTypeOf } from '@/lib/domain/media';
 import { t } from '@/lib/i18n';
 
 import { removeMedia, writeMedia } from './mediaStore';
+import { newId } from './newId';
 import { discardPicked, readPicked, resizePicked } from './pickedFile';
 
 /** A photo is stored only after resizing, so it may start out larger than a stored file. */
@@ -25,6 +25,8 @@ export interface ImageRequest {
   slot: string;
   /** Whether the library lets the user choose several. */
   multiple?: boolean;
+  /** The picker has closed, and its files are being stored. */
+  onChosen?: () => void;
 }
 
 function checkSize(name: string, bytes: number | undefined, limit: number): void {
@@ -39,7 +41,7 @@ async function storeAll<Asset extends { uri: string }>(
   const ids: string[] = [];
   try {
     for (const asset of assets) {
-      const id = randomUUID();
+      const id = newId();
       await writeMedia(id, await bytesOf(asset));
       ids.push(id);
     }
@@ -85,6 +87,7 @@ export async function pickImages(source: 'camera' | 'library', request: ImageReq
       source === 'camera' ? t('media.noPhoto') : t('media.notImage', { name: t('media.unnamed') });
     throw new Error(message, { cause });
   });
+  request.onChosen?.();
   return storeImages(result, request.longestSide);
 }
 
@@ -100,9 +103,10 @@ export async function recoverImages({ slot, longestSide }: ImageRequest): Promis
 }
 
 /** Throws an error fit to show when a file is too large or no PDF. */
-export async function pickPdfs(): Promise<PickResult> {
+export async function pickPdfs({ onChosen }: Pick<ImageRequest, 'onChosen'> = {}): Promise<PickResult> {
   const result = await getDocumentAsync({ type: 'application/pdf', multiple: true, base64: false });
   if (result.canceled || result.assets.length === 0) return { status: 'cancelled' };
+  onChosen?.();
   return storeAll(result.assets, async ({ name, size, uri }) => {
     checkSize(name, size, MAX_MEDIA_MEGABYTES);
     const bytes = await readPicked(uri);

@@ -18,7 +18,6 @@ import { openPdf } from '@/lib/device/openPdf';
 import { pickImages, pickPdfs, recoverImages } from '@/lib/device/pickFiles';
 import { MAX_MEDIA_BYTES, mediaIdOf } from '@/lib/domain/media';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
