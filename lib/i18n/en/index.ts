@@ -11,6 +11,7 @@ export { backup } from './backup';
 export { media } from './media';
 
 export { lock } from './lock';
+export { notes } from './notes';
 export { settings } from './settings';
 
 export { scan } from './scan';

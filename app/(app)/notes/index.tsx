@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoteList } from '@/components/notes/NoteList';
+import { IconButton } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Screen } from '@/components/ui/Screen';
+import { useNoteCategoriesQuery } from '@/store/api/notesApi';
+
+export default function NotesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data: categories = [] } = useNoteCategoriesQuery();
+  const [chosenKey, setChosenKey] = useState<string>();
+  // A category goes with its last note, and the list then shows all.
+  const chosen = categories.find(({ key }) => key === chosenKey);
+  const add = (): void =>
+    router.push({ pathname: '/notes/new', params: chosen && { category: chosen.name } });
+
+  return (
+    <Screen
+      title={t('notes.title')}
+      backTo="/more"
+      actions={categories.length > 0 && <IconButton filled icon="add" label={t('notes.new')} onPress={add} />}
+    >
+      {categories.length > 0 && (
+        <ChipRow>
+          <Chip
+            label={t('common.all')}
+            selected={!chosen}
+            onPress={() => setChosenKey(undefined)}
+            testID="option-all"
+          />
+          {categories.map(({ key, name }) => (
+            <Chip
+              key={key}
+              label={name || t('notes.uncategorised')}
+              selected={key === chosen?.key}
+              onPress={() => setChosenKey(key)}
+              testID={`option-${name}`}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <NoteList key={chosen?.key} categories={chosen?.spellings} onNew={add} />
+    </Screen>
+  );
+}

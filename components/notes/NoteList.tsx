@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAfterFold } from '@/components/swipe/folds';
+import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { Button } from '@/components/ui/Button';
+import { confirmDelete } from '@/components/ui/dialogs';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { EmptyState, Loaded } from '@/components/ui/States';
+import { offerUndo } from '@/components/ui/toasts';
+import { Txt } from '@/components/ui/Txt';
+import type { NoteFilter, NoteSummary } from '@/lib/db/notes';
+import { space } from '@/lib/theme';
+import { deletedApi } from '@/store/api/deletedApi';
+import { useNotesQuery } from '@/store/api/notesApi';
+import { useAppDispatch } from '@/store/hooks';
+
+const PAGE = 50;
+
+interface NoteListProps extends Omit<NoteFilter, 'limit'> {
+  onNew: () => void;
+  /** Scrolls with the notes, when there are any. */
+  header?: ReactElement;
+}
+
+export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE);
+  const query = useNotesQuery({ ...filter, limit });
+  const data = useAfterFold(query.data);
+  return (
+    <Loaded query={{ ...query, data }}>
+      {(notes) =>
+        notes.length === 0 ? (
+          <EmptyState
+            icon="document-text"
+            hue="orange"
+            title={t('notes.empty')}
+            message={t('notes.emptyHint')}
+          >
+            <Button icon="add" label={t('notes.new')} onPress={onNew} />
+          </EmptyState>
+        ) : (
+          <FlashList
+            data={notes}
+            keyExtractor={(note) => note.id}
+            renderItem={({ item }) => <NoteRow note={item} />}
+            ListHeaderComponent={header}
+            onEndReached={() => notes.length === limit && setLimit(limit + PAGE)}
+            // A new note goes on top, and must not stay out of sight there.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function NoteRow({ note }: { note: NoteSummary }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id, title, opening, category, registration, attachments } = note;
+
+  async function remove(): Promise<void> {
+    const { deleteRecord, restoreRecord } = deletedApi.endpoints;
+    await dispatch(deleteRecord.initiate({ entity: 'note', id })).unwrap();
+    offerUndo(t('notes.deleted'), () => dispatch(restoreRecord.initiate({ entity: 'note', id })).unwrap());
+  }
+
+  return (
+    <SwipeRow
+      id={id}
+      name={title}
+      onOpen={() => router.push(`/notes/${id}`)}
+      onEdit={() => router.push(`/notes/${id}/edit`)}
+      confirmDelete={() => confirmDelete(t('notes.confirmDelete', { title }), t('notes.deleteHint'))}
+      onDelete={remove}
+    >
+      <View style={styles.words}>
+        <Txt variant="strong" numberOfLines={2}>
+          {title}
+        </Txt>
+        {!!opening && (
+          <Txt variant="small" tone="muted" numberOfLines={2}>
+            {opening}
+          </Txt>
+        )}
+      </View>
+      {!!(category || registration || attachments) && (
+        <Line>
+          {!!category && <Pill hue="orange" label={category} />}
+          {!!registration && (
+            <Txt code variant="small">
+              {registration}
+            </Txt>
+          )}
+          {attachments > 0 && (
+            <Txt variant="small" tone="muted">
+              {t('notes.files', { count: attachments })}
+            </Txt>
+          )}
+        </Line>
+      )}
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: space.sm },
+  words: { gap: 2 },
+});

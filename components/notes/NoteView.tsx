@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AttachmentStrip } from '@/components/media/AttachmentStrip';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { Page, Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { announceFailure } from '@/components/ui/toasts';
+import { Txt } from '@/components/ui/Txt';
+import { openLink } from '@/lib/device/openLink';
+import { aircraftTypeOf } from '@/lib/domain/aircraft';
+import { splitLinks } from '@/lib/domain/links';
+import type { Note } from '@/lib/domain/records';
+import { useAircraftQuery } from '@/store/api/aircraftApi';
+
+interface NoteViewProps {
+  note: Note;
+}
+
+export function NoteView({ note }: NoteViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { currentData: aircraft } = useAircraftQuery(note.aircraftId ?? '', { skip: !note.aircraftId });
+  const edit = (): void => router.push(`/notes/${note.id}/edit`);
+  return (
+    <Screen
+      title={t('notes.note')}
+      backTo="/notes"
+      actions={<IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />}
+    >
+      <Page>
+        <Card>
+          {!!note.category && (
+            <Line>
+              <Pill hue="orange" label={note.category} />
+            </Line>
+          )}
+          <Txt selectable variant="heading" role="heading" aria-level={2}>
+            {note.title}
+          </Txt>
+          {!!note.body && <LinkedText text={note.body} />}
+        </Card>
+        {aircraft && (
+          <Row
+            icon="airplane"
+            title={aircraft.registration}
+            subtitle={aircraftTypeOf(aircraft)}
+            onPress={aircraft.deleted ? undefined : () => router.push(`/aircraft/${aircraft.id}`)}
+          />
+        )}
+        {note.attachmentUris.length > 0 && <SectionLabel>{t('notes.field.attachmentUris')}</SectionLabel>}
+        <AttachmentStrip uris={note.attachmentUris} />
+      </Page>
+    </Screen>
+  );
+}
+
+function LinkedText({ text }: { text: string }): ReactNode {
+  return (
+    <Txt selectable>
+      {splitLinks(text).map((part, index) =>
+        part.isLink ? (
+          <Txt
+            key={index}
+            role="link"
+            tone="action"
+            onPress={() => void openLink(part.text).catch(announceFailure)}
+            style={styles.link}
+          >
+            {part.text}
+          </Txt>
+        ) : (
+          part.text
+        ),
+      )}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+});

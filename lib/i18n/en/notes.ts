@@ -1,0 +1,23 @@
+export const notes = {
+  title: 'Notes',
+  note: 'Note',
+  new: 'New note',
+  edit: 'Edit note',
+  uncategorised: 'No category',
+  empty: 'No notes yet',
+  emptyHint: 'Keep references, reminders and documents here, grouped by category.',
+  files_one: '{{count}} attachment',
+  files_other: '{{count}} attachments',
+  confirmDelete: 'Delete “{{title}}”?',
+  deleteHint: 'You can bring it back from Recently deleted.',
+  deleted: 'Note deleted',
+  noAircraft: 'No aircraft',
+  field: {
+    title: 'Title',
+    category: 'Category',
+    body: 'Body',
+    aircraftId: 'Aircraft (optional)',
+    attachmentUris: 'Attachments',
+  },
+  suggested: { general: 'General', reference: 'Reference', procedure: 'Procedures', tooling: 'Tooling' },
+} as const;

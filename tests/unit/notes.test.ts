@@ -1,0 +1,52 @@
+import { listNoteCategories, listNotes, saveNote } from '@/lib/db/notes';
+import { noteValues, readNote } from '@/lib/domain/noteForm';
+import { profileValues, readProfile } from '@/lib/domain/profileForm';
+import { checkRecord } from '@/lib/domain/records';
+import { openLogbook } from '@/tests/support/logbook';
+
+const titles = async (logbook, filter) =>
+  (await logbook.read((db) => listNotes(db, { limit: 50, ...filter }))).map((note) => note.title);
+
+test('spellings of one category share a chip, and notes come latest first', async () => {
+  let now = Date.parse('2027-01-06');
+  const logbook = openLogbook({ now: () => (now += 1000) });
+  for (const [title, category] of Object.entries({
+    a: 'Torque',
+    b: '',
+    c: 'torque',
+    d: 'Torque',
+    e: 'ADs',
+  })) {
+    await logbook.save('note', { title, category });
+  }
+  await logbook.save('note', { title: 'f', category: 'Gone', deleted: true });
+
+  const categories = await logbook.read(listNoteCategories);
+  expect(categories.map(({ name }) => name)).toEqual(['ADs', 'Torque', '']);
+  expect(await titles(logbook, { categories: categories[1].spellings })).toEqual(['d', 'c', 'a']);
+  expect(await titles(logbook, { limit: 2 })).toEqual(['e', 'd']);
+});
+
+test('an aircraft shows its own notes and its twin’s, until one is taken off it', async () => {
+  const logbook = openLogbook();
+  const own = await logbook.save('aircraft', { registration: 'G-ABCD', model: 'A320' });
+  const other = await logbook.save('aircraft', { registration: 'G-WXYZ', model: 'A320' });
+  await logbook.write((tx) =>
+    tx.merge('aircraft', [checkRecord('aircraft', { ...own, id: 'twin' })], { from: 'import' }),
+  );
+  const note = await logbook.save('note', { title: 'own', aircraftId: own.id });
+  await logbook.save('note', { title: 'twin', aircraftId: 'twin' });
+  await logbook.save('note', { title: 'other', aircraftId: other.id });
+  expect((await titles(logbook, { aircraftId: own.id })).sort()).toEqual(['own', 'twin']);
+
+  await logbook.write((tx) => saveNote(tx, readNote({ ...noteValues(note), aircraftId: '' })));
+  expect(await titles(logbook, { aircraftId: own.id })).toEqual(['twin']);
+});
+
+test('a profile needs only a name, and a sensible warning period', () => {
+  const read = (values) => readProfile({ ...profileValues(), name: ' Test Engineer ', ...values });
+  expect(read({})).toMatchObject({ name: 'Test Engineer', role: 'technician', reminderDays: 60 });
+  expect(() => read({ name: '  ' })).toThrow('required');
+  for (const reminderDays of ['0', '731', '1.5', 'soon'])
+    expect(() => read({ reminderDays })).toThrow('Enter a');
+});
