@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { LockGate } from '@/components/lock/LockGate';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { Providers } from '@/components/shell/Providers';
 import { DialogHost } from '@/components/ui/dialogs';
@@ -9,9 +10,11 @@ export default function RootLayout(): ReactNode {
   return (
     <Providers>
       <LaunchGate>
-        <Stack screenOptions={{ headerShown: false }} />
-        <DialogHost />
-        <ToastHost />
+        <LockGate>
+          <Stack screenOptions={{ headerShown: false }} />
+          <DialogHost />
+          <ToastHost />
+        </LockGate>
       </LaunchGate>
     </Providers>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ImportOffer } from '@/components/backup/ImportOffer';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
+import { LockSetting } from '@/components/lock/LockSetting';
 import { ProfileFields } from '@/components/settings/ProfileFields';
 import { SyncToggle } from '@/components/sync/SyncToggle';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,7 @@ export default function OnboardingScreen(): ReactNode {
       <ProfileFields />
 
       <SectionLabel>{t('onboarding.offers')}</SectionLabel>
+      <LockSetting />
       <SyncToggle asOffer />
     </FormScreen>
   );

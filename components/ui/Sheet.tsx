@@ -1,13 +1,11 @@
-import { createContext, use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, readableWidth, space, themed } from '@/lib/theme';
 import { IconButton } from './Button';
+import { Coverable, CoveredContext } from './Coverable';
 import { Txt } from './Txt';
-
-/** True while the lock covers the app. A modal would draw above the cover, so each one steps aside. */
-export const CoveredContext = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -23,35 +21,41 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  if (use(CoveredContext)) return null;
+  const covered = use(CoveredContext);
+  // One that opens while the app is covered waits, or it would lie above the lock screen.
+  const [presented, setPresented] = useState(!covered);
+  if (!presented && !covered) setPresented(true);
+  if (!presented) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={covered ? undefined : title}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
-          <View style={styles.bar}>
-            <Txt variant="heading" role="heading" aria-level={2} style={styles.title}>
-              {title}
-            </Txt>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <Coverable>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
+          <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+            <View style={styles.bar}>
+              <Txt variant="heading" role="heading" aria-level={2} style={styles.title}>
+                {title}
+              </Txt>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {tall ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {!!footer && <View style={styles.content}>{footer}</View>}
           </View>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {!!footer && <View style={styles.content}>{footer}</View>}
-        </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LockSetting } from '@/components/lock/LockSetting';
 import { ReminderNotice } from '@/components/records/ReminderNotice';
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
@@ -16,6 +17,9 @@ export default function SettingsScreen(): ReactNode {
       <Page>
         <SectionLabel>{t('settings.profile')}</SectionLabel>
         <ProfileRow />
+
+        <SectionLabel>{t('settings.security')}</SectionLabel>
+        <LockSetting />
 
         <SectionLabel>{t('settings.reminders')}</SectionLabel>
         <ReminderDaysRow />

@@ -1,0 +1,29 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+/** True while the lock covers the app. */
+export const CoveredContext = createContext(false);
+
+interface CoverableProps {
+  children: ReactNode;
+}
+
+/** While covered, hides its content from eyes, fingers and screen readers. It stays mounted, so forms keep their text. */
+export function Coverable({ children }: CoverableProps): ReactNode {
+  const covered = use(CoveredContext);
+  return (
+    <View collapsable={false} aria-hidden={covered} style={[styles.fill, covered && styles.hidden]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    // This also keeps it from the keyboard and from the browser's Find.
+    ...(Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle)),
+  },
+});
