@@ -1,16 +1,8 @@
 import type { Edit, Task, WorkSession } from '@/lib/domain/records';
+import type { TaskChange } from '@/lib/domain/taskForm';
 import { signOffTask } from './signOffs';
 import { liveShifts } from './taskShifts';
 import type { Transaction } from './transaction';
-
-export interface TaskChange {
-  task: Edit<'task'>;
-  /** New or changed shifts. A removed one has `deleted` set. */
-  shifts?: Edit<'workSession'>[];
-  /** Raises the aircraft's totals to the task's hours and cycles. */
-  raiseTotals?: boolean;
-  signOff?: boolean;
-}
 
 async function saveShifts(tx: Transaction, task: Task, edits: readonly Edit<'workSession'>[]): Promise<void> {
   const edited = new Set(edits.map(({ id }) => id));

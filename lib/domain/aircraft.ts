@@ -24,3 +24,6 @@ export function findByRegistration(fleet: readonly Aircraft[], typed: string): A
     fleet.find(({ registration }) => codeKey(registration) === key)
   );
 }
+
+/** The last two characters, by which crews call an aircraft. They stand in for its photo. */
+export const callSignOf = (registration: string): string => codeKey(registration).slice(-2).toUpperCase();

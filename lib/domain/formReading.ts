@@ -12,13 +12,17 @@ export const asText = (value: string | number | undefined): string => String(val
 export class FormReading {
   private readonly problems: FieldProblems = {};
 
+  refuse(name: string, message: string): void {
+    this.problems[name] ??= message;
+  }
+
   /** Runs a parser, and files its refusal under the field. */
   field<Value>(name: string, parse: () => Value): Value | undefined {
     try {
       return parse();
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      this.problems[name] ??= error.message;
+      this.refuse(name, error.message);
       return undefined;
     }
   }

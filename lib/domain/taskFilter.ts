@@ -70,3 +70,9 @@ export function listingFromLink(link: TaskLink): TaskListing | undefined {
     },
   };
 }
+
+export const toggled = <Value>(values: readonly Value[] | undefined, value: Value): Value[] =>
+  values?.includes(value) ? values.filter((other) => other !== value) : [...(values ?? []), value];
+
+export const isFiltered = (filter: TaskFilter): boolean =>
+  Object.values(filter).some((value?: string | string[]) => !!value?.length);

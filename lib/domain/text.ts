@@ -38,3 +38,18 @@ export const initialsOf = (name: string): string =>
     .slice(0, 2)
     .map((word) => [...word][0]?.toUpperCase())
     .join('');
+
+const EXCERPT_LENGTH = 80;
+
+/** The start of a text, on one line. */
+export function excerpt(text: string): string {
+  const letters = [
+    ...text
+      .slice(0, 4 * EXCERPT_LENGTH)
+      .replace(/\s+/g, ' ')
+      .trim(),
+  ];
+  return letters.length > EXCERPT_LENGTH
+    ? `${letters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…`
+    : letters.join('');
+}

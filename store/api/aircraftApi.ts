@@ -21,11 +21,4 @@ export const aircraftApi = logbookApi.injectEndpoints({
   }),
 });
 
-export const {
-  useFleetQuery,
-  useLastTaskDaysQuery,
-  useAircraftQuery,
-  useLazyLinkedTasksQuery,
-  useSaveAircraftMutation,
-  useDeleteAircraftMutation,
-} = aircraftApi;
+export const { useFleetQuery, useLastTaskDaysQuery, useAircraftQuery, useSaveAircraftMutation } = aircraftApi;

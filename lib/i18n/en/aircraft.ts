@@ -21,6 +21,10 @@ export const aircraft = {
   lookalikeTitle: 'Do you mean {{registration}}?',
   useExisting: 'Use {{registration}}',
   addAnyway: 'Save {{registration}} as another aircraft',
+  serial: 'S/N {{serial}}',
+  hours: '{{hours}} hours',
+  cycles: '{{cycles}} cycles',
+  report: 'Aircraft history report',
   isDeleted: 'This aircraft is deleted.',
   delete: {
     title: 'Delete {{registration}}?',

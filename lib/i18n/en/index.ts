@@ -24,3 +24,7 @@ export { swipe } from './swipe';
 
 export { sync } from './sync';
 export { records } from './records';
+
+export { tasks } from './tasks';
+
+export { deleted } from './deleted';

@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import type { TaskValues } from '@/lib/domain/taskForm';
+import { writeDeviceState } from './deviceState';
+import type { Db } from './sql';
+import { deviceState } from './tables';
+import type { Transaction } from './transaction';
+
+/** A task form that was left without saving. Each visit to the editor has a key, so none overwrites another. */
+export interface UnsavedForm {
+  key: string;
+  isNew: boolean;
+  /** A moment. */
+  leftAt: string;
+  values: TaskValues;
+}
+
+const PREFIX = 'taskForm:';
+
+/** The latest first. */
+export async function listUnsavedForms(db: Db): Promise<UnsavedForm[]> {
+  const rows = await db
+    .select({ form: deviceState.value })
+    .from(deviceState)
+    .where(sql`${deviceState.key} glob ${`${PREFIX}*`}`);
+  return rows
+    .map(({ form }) => form as UnsavedForm)
+    .sort((a, b) => Date.parse(b.leftAt) - Date.parse(a.leftAt));
+}
+
+/** Quiet while the user types: only `announce` makes other screens look again. */
+export async function keepUnsavedForm(tx: Transaction, form: UnsavedForm, announce: boolean): Promise<void> {
+  await writeDeviceState(tx.db, PREFIX + form.key, form);
+  if (announce) tx.topics.add('device');
+}
+
+export async function dropUnsavedForm(tx: Transaction, key: string): Promise<void> {
+  await writeDeviceState(tx.db, PREFIX + key, undefined);
+  tx.topics.add('device');
+}

@@ -1,0 +1,164 @@
+import { t } from '@/lib/i18n';
+import { asText, FormReading, unlessBlank } from './formReading';
+import { parseCount, parseHours, parseTotalHours } from './numbers';
+import { checkRecord, type Edit, type Task, type WorkSession } from './records';
+import { fieldProblemsOf, RuleError } from './ruleError';
+import { SECTION_FIELDS, type TaskField } from './taskPresentation';
+import { momentIn, spanOf, toTenths, type TypedTimes } from './taskTimes';
+import { momentAt, wallOf } from './time';
+import { MOST_HOURS } from './vocabulary';
+
+export interface ShiftValues {
+  id: string;
+  date: string;
+  hours: string;
+  note: string;
+}
+
+type TypedField = Exclude<TaskField, 'manHours'> | 'aircraftId' | 'status';
+
+export interface TaskValues extends Record<TypedField, string>, TypedTimes {
+  id: string;
+  /** Null or blank while they follow the start and end. */
+  manHours: string | null;
+  shifts: ShiftValues[];
+  photoUris: string[];
+  scanImageUris: string[];
+  source: Task['source'];
+  raiseTotals: boolean;
+}
+
+export interface TaskChange {
+  task: Edit<'task'>;
+  /** New or changed shifts. A removed one has `deleted` set. */
+  shifts?: Edit<'workSession'>[];
+  /** Raises the aircraft's totals to the task's hours and cycles. */
+  raiseTotals?: boolean;
+  signOff?: boolean;
+}
+
+const TYPED_FIELDS = [...SECTION_FIELDS, 'signedBy', 'signerLicence', 'aircraftId', 'status'] as TypedField[];
+
+const shiftValues = ({ id, date, hours, note }: WorkSession): ShiftValues => ({
+  id,
+  date,
+  hours: asText(hours),
+  note: asText(note),
+});
+
+/** The hours that the start and end give, or undefined where they give none that a task can hold. */
+export function followedHours(times: TypedTimes): number | undefined {
+  const span = spanOf(times);
+  return span !== undefined && span >= 0 && span <= MOST_HOURS ? toTenths(span) : undefined;
+}
+
+export function taskValues(task: Edit<'task'>, shifts: readonly WorkSession[] = []): TaskValues {
+  const { startAt, endAt, inspectedAt } = task;
+  const values: TaskValues = {
+    ...(Object.fromEntries(TYPED_FIELDS.map((field) => [field, asText(task[field])])) as Record<
+      TypedField,
+      string
+    >),
+    id: task.id,
+    startAt: wallOf(startAt ?? ''),
+    endAt: wallOf(endAt ?? ''),
+    inspectedAt: wallOf(inspectedAt ?? ''),
+    entered: { startAt, endAt, inspectedAt },
+    manHours: null,
+    shifts: shifts.map(shiftValues),
+    photoUris: task.photoUris ?? [],
+    scanImageUris: task.scanImageUris ?? [],
+    source: task.source ?? 'manual',
+    raiseTotals: false,
+  };
+  const followed = endAt && shifts.length === 0 ? followedHours(values) : (followedHours(values) ?? 0);
+  const overridden = task.manHours !== undefined && task.manHours !== followed;
+  return overridden ? { ...values, manHours: asText(task.manHours) } : values;
+}
+
+/** A manual Line draft that starts now, with `given` laid over it. */
+export function newTaskValues(given: Edit<'task'>, now: number): TaskValues {
+  const startAt = momentAt(now - (now % 60_000));
+  return taskValues({ category: 'Line', taskType: 'other', status: 'draft', startAt, ...given });
+}
+
+/** What a new task takes from the shift's last one. */
+export const carriedOver = ({ aircraftId, category, location, workOrder }: Partial<Task>): Partial<Task> => ({
+  aircraftId,
+  category,
+  location,
+  workOrder,
+});
+
+/** What "Log again" copies. Nothing here can claim an inspection, a part or a certificate. */
+export const repeated = ({
+  aircraftId,
+  category,
+  taskType,
+  ataChapter,
+  ataSection,
+  description,
+  dataReference,
+}: Task): Partial<Task> => ({
+  aircraftId,
+  category,
+  taskType,
+  ataChapter,
+  ataSection,
+  description,
+  dataReference,
+});
+
+function readManHours(values: TaskValues): number {
+  const typed = parseHours(values.manHours ?? '');
+  if (typed !== undefined) return typed;
+  if ((spanOf(values) ?? 0) > MOST_HOURS && values.shifts.length === 0)
+    throw new RuleError(t('problems.hoursNeeded'));
+  return followedHours(values) ?? 0;
+}
+
+function readShift(
+  reading: FormReading,
+  { id, date, hours: typed, note }: ShiftValues,
+  index: number,
+): Edit<'workSession'> {
+  const hours = reading.field(`shifts.${index}.hours`, () => parseHours(typed));
+  const shift = { id, date, hours, note: unlessBlank(note) };
+  try {
+    checkRecord('workSession', { ...shift, updatedAt: new Date().toISOString() });
+  } catch (error) {
+    for (const [field, message] of Object.entries(fieldProblemsOf(error)))
+      reading.refuse(`shifts.${index}.${field}`, message);
+  }
+  return shift;
+}
+
+/** `bookedShifts` are those that the form opened with: only a difference from them is written. */
+export function readTask(values: TaskValues, bookedShifts: readonly ShiftValues[] = []): TaskChange {
+  const reading = new FormReading();
+  const isUntouched = (shift: ShiftValues): boolean =>
+    bookedShifts.some(
+      ({ id, date, hours, note }) =>
+        id === shift.id && date === shift.date && hours === shift.hours && note === shift.note,
+    );
+  const shifts = [
+    ...values.shifts.flatMap((shift, index) => (isUntouched(shift) ? [] : readShift(reading, shift, index))),
+    ...bookedShifts
+      .filter(({ id }) => !values.shifts.some((shift) => shift.id === id))
+      .map(({ id }) => ({ id, deleted: true })),
+  ];
+  const task = reading.edit('task', {
+    ...Object.fromEntries(TYPED_FIELDS.map((field) => [field, unlessBlank(values[field])])),
+    id: values.id,
+    startAt: reading.field('startAt', () => momentIn(values, 'startAt')),
+    endAt: reading.field('endAt', () => momentIn(values, 'endAt')),
+    inspectedAt: reading.field('inspectedAt', () => momentIn(values, 'inspectedAt')),
+    manHours: reading.field('manHours', () => readManHours(values)),
+    aircraftHours: reading.field('aircraftHours', () => parseTotalHours(values.aircraftHours)),
+    aircraftCycles: reading.field('aircraftCycles', () => parseCount(values.aircraftCycles)),
+    photoUris: values.photoUris.length > 0 ? values.photoUris : undefined,
+    scanImageUris: values.scanImageUris,
+    source: values.source,
+  });
+  return { task, shifts, raiseTotals: values.raiseTotals };
+}

@@ -1,0 +1,45 @@
+import { keepCurrentVersion, listDisputes, restoreSignedVersion } from '@/lib/db/disputes';
+import { partHistory } from '@/lib/db/partHistory';
+import { reopenTask, signOffTask } from '@/lib/db/signOffs';
+import { findTask } from '@/lib/db/taskDetails';
+import { listTasks, totalTasks, type ListPosition, type TaskPage } from '@/lib/db/taskList';
+import { deleteTask } from '@/lib/db/taskRemoval';
+import type { TaskListing } from '@/lib/domain/taskFilter';
+import { logbook } from '@/store/logbook';
+import { logbookApi, outcomeOf, reading, writing } from './logbookApi';
+
+const LISTED = ['task', 'workSession', 'aircraft'] as const;
+
+export const tasksApi = logbookApi.injectEndpoints({
+  endpoints: (build) => ({
+    tasks: build.infiniteQuery<TaskPage, TaskListing, ListPosition | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      queryFn: ({ queryArg, pageParam }) =>
+        outcomeOf(logbook.read((db) => listTasks(db, queryArg, pageParam))),
+      providesTags: LISTED,
+    }),
+    taskTotals: build.query(reading(totalTasks, ...LISTED)),
+    task: build.query(reading(findTask, ...LISTED, 'signOff')),
+    partHistory: build.query(reading(partHistory, ...LISTED)),
+    disputes: build.query(reading(listDisputes, 'task', 'workSession', 'signOff')),
+    completeTask: build.mutation(writing((tx, id: string) => tx.save('task', { id, status: 'completed' }))),
+    signOffTask: build.mutation(writing(signOffTask)),
+    reopenTask: build.mutation(writing(reopenTask)),
+    deleteTask: build.mutation(writing(deleteTask)),
+    restoreSignedVersion: build.mutation(writing(restoreSignedVersion)),
+    keepCurrentVersion: build.mutation(writing(keepCurrentVersion)),
+  }),
+});
+
+export const {
+  useTasksInfiniteQuery,
+  useTaskTotalsQuery,
+  useTaskQuery,
+  usePartHistoryQuery,
+  useDisputesQuery,
+  useCompleteTaskMutation,
+  useSignOffTaskMutation,
+  useReopenTaskMutation,
+  useRestoreSignedVersionMutation,
+  useKeepCurrentVersionMutation,
+} = tasksApi;
