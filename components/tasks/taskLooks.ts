@@ -10,3 +10,10 @@ export const CATEGORY_LOOKS: Record<Category, { icon: IconName; hue: Hue }> = {
 };
 
 export const STATUS_HUES: Record<Status, Hue> = { draft: 'grey', completed: 'orange', signed: 'green' };
+
+export const SECTION_LOOKS = {
+  line: CATEGORY_LOOKS.Line,
+  base: CATEGORY_LOOKS.Base,
+  component: CATEGORY_LOOKS.Component,
+  parts: { icon: 'swap-horizontal', hue: 'orange' },
+} as const;

@@ -18,7 +18,7 @@ export interface OptionListProps {
   searchLabel: string;
   optionsFor: (search: string) => ListOption[];
   selected?: string;
-  onPick: (value: string) => void;
+  onPick: (value: string, search: string) => void;
   /** Shown under the search field: what to offer besides the options. */
   extra?: (search: string, found: ListOption[]) => ReactNode;
 }
@@ -38,8 +38,13 @@ export function OptionList({ searchLabel, optionsFor, selected, onPick, extra }:
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
+        extraData={search}
         renderItem={({ item }) => (
-          <Touchable onPress={() => onPick(item.value)} testID={`option-${item.value}`} style={styles.option}>
+          <Touchable
+            onPress={() => onPick(item.value, search)}
+            testID={`option-${item.value}`}
+            style={styles.option}
+          >
             {!!item.code && (
               <Txt code tone="action">
                 {item.code}

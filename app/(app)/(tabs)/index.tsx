@@ -7,6 +7,7 @@ import { RecentTasks } from '@/components/dashboard/RecentTasks';
 import { TrendCard } from '@/components/dashboard/TrendCard';
 import { ExpiringRecords } from '@/components/records/ExpiringRecords';
 import { SyncPill } from '@/components/sync/SyncPill';
+import { TaskAlerts } from '@/components/tasks/TaskAlerts';
 import { Page, Screen } from '@/components/ui/Screen';
 import { useLoggedWorkQuery } from '@/store/api/analyticsApi';
 
@@ -18,6 +19,7 @@ export default function DashboardScreen(): ReactNode {
     <Screen tab title={t('common.tabs.dashboard')} actions={<SyncPill />} footer={<QuickActions />}>
       <Page>
         <Greeting />
+        <TaskAlerts />
         {empty ? <FirstAircraft /> : <RecentTasks />}
         <ExpiringRecords />
         {logged && (!empty || logged.sessions) && <TrendCard />}

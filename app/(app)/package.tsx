@@ -1,0 +1,78 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TaskList } from '@/components/tasks/list/TaskList';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Line } from '@/components/ui/Line';
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { StatTile } from '@/components/ui/StatTile';
+import type { TaskFilter } from '@/lib/domain/taskFilter';
+import { joinPresent } from '@/lib/domain/text';
+import { space } from '@/lib/theme';
+import { useTaskTotalsQuery } from '@/store/api/tasksApi';
+
+/** A check's name, such as "C1", recurs across a fleet, so a package is that name on one aircraft. */
+export default function WorkPackageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { name = '', registration = '' } = useLocalSearchParams<{ name?: string; registration?: string }>();
+  const [unsignedOnly, setUnsignedOnly] = useState(false);
+  const whole: TaskFilter = { workPackage: name, registration };
+  const { data: totals } = useTaskTotalsQuery(whole);
+  const filter: TaskFilter = unsignedOnly ? { ...whole, statuses: ['draft', 'completed'] } : whole;
+  return (
+    <Screen title={joinPresent([name, registration])} backTo="/tasks">
+      <Line style={styles.tiles}>
+        <StatTile
+          icon="clipboard"
+          hue="purple"
+          label={t('tasks.package.tasks')}
+          value={totals?.count ?? '–'}
+          testID="package-tasks"
+        />
+        <StatTile
+          icon="time"
+          label={t('tasks.package.hours')}
+          value={totals?.hours ?? '–'}
+          testID="package-hours"
+        />
+        <StatTile
+          icon="create"
+          hue={totals?.unsigned ? 'orange' : 'green'}
+          label={t('tasks.package.unsigned')}
+          value={totals?.unsigned ?? '–'}
+          testID="package-unsigned"
+        />
+      </Line>
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          selected={!unsignedOnly}
+          onPress={() => setUnsignedOnly(false)}
+          testID="option-all"
+        />
+        <Chip
+          label={t('tasks.package.unsigned')}
+          selected={unsignedOnly}
+          onPress={() => setUnsignedOnly(true)}
+          testID="option-unsigned"
+        />
+      </ChipRow>
+      <TaskList
+        listing={{ grouping: 'ata', filter }}
+        empty={
+          <EmptyState
+            icon="shield-checkmark"
+            hue="green"
+            title={t(totals?.count ? 'tasks.package.allSigned' : 'tasks.list.empty')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

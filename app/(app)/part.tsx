@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PartMovementCard } from '@/components/tasks/PartMovementCard';
+import { Notice } from '@/components/ui/Notice';
+import { Page, Screen } from '@/components/ui/Screen';
+import { EmptyState, Loaded } from '@/components/ui/States';
+import { MOST_MOVEMENTS } from '@/lib/db/partHistory';
+import { usePartHistoryQuery } from '@/store/api/tasksApi';
+
+export default function PartScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { serial = '' } = useLocalSearchParams<{ serial?: string }>();
+  const query = usePartHistoryQuery(serial);
+  return (
+    <Screen title={t('tasks.part.title', { serial })} backTo="/tasks">
+      <Loaded query={query}>
+        {(movements) => (
+          <Page>
+            {movements.length === 0 && <EmptyState icon="cog" hue="grey" title={t('tasks.part.none')} />}
+            {movements.map((movement) => (
+              <PartMovementCard key={movement.task.id} {...movement} />
+            ))}
+            {movements.length === MOST_MOVEMENTS && (
+              <Notice message={t('tasks.part.latest', { count: MOST_MOVEMENTS })} />
+            )}
+          </Page>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
+import { LoadedScreen } from '@/components/ui/Screen';
+import { newId } from '@/lib/device/newId';
+import { startingPoint } from '@/lib/domain/newTask';
+import { newTaskValues, repeated } from '@/lib/domain/taskForm';
+import { useProfile } from '@/store/api/profileApi';
+import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
+import { useTaskQuery } from '@/store/api/tasksApi';
+
+export default function NewTaskScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { aircraftId, again, resume } =
+    useLocalSearchParams<Partial<Record<'aircraftId' | 'again' | 'resume', string>>>();
+  const profile = useProfile();
+  const recent = useRecentWorkQuery();
+  const original = useTaskQuery(again ?? skipToken);
+  const [{ id, now }] = useState(() => ({ id: newId(), now: Date.now() }));
+  const screen = { title: t('tasks.new'), backTo: '/tasks' };
+
+  const editor = (given: Parameters<typeof newTaskValues>[0], note?: string): ReactNode => (
+    <TaskEditor
+      {...screen}
+      offersAnother
+      initial={newTaskValues({ signedBy: profile?.name, ...given }, now)}
+      note={note}
+      resumeKey={resume}
+      offersUnsaved={(form) => form.isNew}
+    />
+  );
+
+  if (again) {
+    return (
+      <LoadedScreen {...screen} query={original}>
+        {({ task }) => editor({ id, ...repeated(task) }, t('tasks.editor.copied'))}
+      </LoadedScreen>
+    );
+  }
+  return (
+    <LoadedScreen {...screen} query={recent}>
+      {(work) => {
+        const { given, carried } = startingPoint({ ...work, aircraftId, now });
+        return editor({ id, ...given }, carried ? t('tasks.editor.carried') : undefined);
+      }}
+    </LoadedScreen>
+  );
+}

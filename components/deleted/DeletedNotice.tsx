@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { announceFailure } from '@/components/ui/toasts';
+import type { RecordKey } from '@/lib/db/deleted';
+import { useRestoreRecordMutation } from '@/store/api/deletedApi';
+
+interface DeletedNoticeProps extends RecordKey {
+  message: string;
+}
+
+export function DeletedNotice({ message, ...key }: DeletedNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const [restore] = useRestoreRecordMutation();
+  return (
+    <Notice hue="orange" icon="trash" message={message}>
+      <Button label={t('deleted.restore')} onPress={() => restore(key).unwrap().catch(announceFailure)} />
+    </Notice>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { space, themed } from '@/lib/theme';
+
+interface NewTaskButtonProps {
+  aircraftId?: string;
+}
+
+/** Floats where the thumb of the hand that holds the phone finds it. */
+export function NewTaskButton({ aircraftId }: NewTaskButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <IconButton
+      filled
+      icon="add"
+      label={t('tasks.new')}
+      onPress={() => router.push(aircraftId ? `/tasks/new?aircraftId=${aircraftId}` : '/tasks/new')}
+      style={styles.button}
+    />
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    button: {
+      position: 'absolute',
+      end: space.lg,
+      bottom: space.md,
+      width: 60,
+      height: 60,
+      boxShadow: colors.shadow,
+    },
+  }),
+);

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { Txt } from '@/components/ui/Txt';
+import type { PartMovement } from '@/lib/db/partHistory';
+import { taskFieldText } from '@/lib/domain/taskPresentation';
+import { joinPresent } from '@/lib/domain/text';
+import { formatMoment } from '@/lib/domain/time';
+import { STATUS_HUES } from './taskLooks';
+
+const LOOKS = {
+  off: { name: 'arrow-up', hue: 'orange' },
+  on: { name: 'arrow-down', hue: 'green' },
+  both: { name: 'sync', hue: 'teal' },
+} as const;
+
+export function PartMovementCard({ task, registration, direction }: PartMovement): ReactNode {
+  const { t } = useTranslation();
+  const number = direction === 'off' ? task.partNumberOff : (task.partNumberOn ?? task.partNumberOff);
+  return (
+    <Card onPress={() => router.push(`/tasks/${task.id}`)} testID={`row-${task.id}`}>
+      <Line>
+        <IconDisc {...LOOKS[direction]} />
+        <Txt variant="strong">{t(`tasks.part.${direction}`, { registration })}</Txt>
+        <Pill label={t(`terms.status.${task.status}`)} hue={STATUS_HUES[task.status]} />
+      </Line>
+      <Txt numberOfLines={3}>{task.description}</Txt>
+      <Txt variant="small" tone="muted">
+        {joinPresent([
+          formatMoment(task.startAt),
+          number && t('tasks.part.number', { number }),
+          task.componentPosition,
+          taskFieldText(task, 'workDone'),
+          task.releaseCertificate,
+        ])}
+      </Txt>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialogs';
+import { Notice } from '@/components/ui/Notice';
+import { announceFailure } from '@/components/ui/toasts';
+import type { UnsavedForm } from '@/lib/db/unsavedForms';
+import { excerpt } from '@/lib/domain/text';
+import { formatMoment } from '@/lib/domain/time';
+import { useDropUnsavedFormMutation } from '@/store/api/taskEditorApi';
+
+interface UnsavedFormOfferProps {
+  form: UnsavedForm;
+  onResume: () => void;
+}
+
+export function UnsavedFormOffer({ form, onResume }: UnsavedFormOfferProps): ReactNode {
+  const { t } = useTranslation();
+  const [drop] = useDropUnsavedFormMutation();
+  const description = excerpt(form.values.description) || t('tasks.editor.noDescription');
+  const message = t(form.isNew ? 'tasks.editor.unsavedNew' : 'tasks.editor.unsavedEdit', {
+    time: formatMoment(form.leftAt),
+    description,
+  });
+
+  async function discard(): Promise<void> {
+    const answers = [{ value: 'discard', label: t('common.leave.discard'), kind: 'danger' } as const];
+    if (await ask({ title: t('common.leave.title'), message, answers })) await drop(form.key).unwrap();
+  }
+
+  return (
+    <Notice hue="orange" icon="create" message={message} testID="unsaved-form">
+      <Button label={t('tasks.editor.resume')} onPress={onResume} />
+      <Button
+        kind="quiet"
+        label={t('common.leave.discard')}
+        onPress={() => void discard().catch(announceFailure)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { useField } from '@/components/forms/FormScope';
+import { AtaPicker } from '@/components/tasks/AtaPicker';
+import { Chip } from '@/components/ui/Chip';
+import { Line } from '@/components/ui/Line';
+import { SelectBox } from '@/components/ui/SelectBox';
+import { ataLabel, ataTitle } from '@/lib/constants/ataChapters';
+import { ataReferenceIn, type AtaReference } from '@/lib/domain/ata';
+import type { TaskValues } from '@/lib/domain/taskForm';
+import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
+import { useTaskForm, useTaskValue } from './useTaskValue';
+
+const RECENT_CHIPS = 2;
+
+/** The chapter and section that the form's own text points to, unless they are set already. */
+function suggestionIn({
+  dataReference,
+  description,
+  actionTaken,
+  ataChapter,
+  ataSection,
+}: TaskValues): AtaReference | null {
+  const found =
+    ataReferenceIn(dataReference, true) ?? ataReferenceIn(`${description}\n${actionTaken}`, false);
+  return found && (found.chapter !== ataChapter || ataSection === '') ? found : null;
+}
+
+function usePickAta(): (chapter: string, section?: string) => void {
+  const { setValue } = useTaskForm();
+  return (chapter, section) => {
+    setValue('ataChapter', chapter);
+    if (section) setValue('ataSection', section);
+  };
+}
+
+export function AtaField(): ReactNode {
+  const { t } = useTranslation();
+  const { value, error } = useField('ataChapter');
+  const recent = useRecentWorkQuery().data?.chapters ?? [];
+  const [picking, setPicking] = useState(false);
+  const pick = usePickAta();
+  const label = t('terms.taskField.ataChapter');
+  return (
+    <FieldFrame name="ataChapter" label={label} error={error}>
+      <SelectBox
+        label={label}
+        value={value && ataLabel(value)}
+        placeholder={t('tasks.editor.chooseAta')}
+        invalid={!!error}
+        onPress={() => setPicking(true)}
+        testID="field-ataChapter"
+      />
+      {value === '' && recent.length > 0 && (
+        <Line>
+          {recent.slice(0, RECENT_CHIPS).map((code) => (
+            <Chip
+              key={code}
+              role="button"
+              label={ataLabel(code)}
+              onPress={() => pick(code)}
+              testID={`recent-${code}`}
+            />
+          ))}
+        </Line>
+      )}
+      {picking && <AtaPicker selected={value} onPick={pick} onClose={() => setPicking(false)} />}
+    </FieldFrame>
+  );
+}
+
+export function AtaSuggestion(): ReactNode {
+  const { t } = useTranslation();
+  const suggestion = useTaskValue(suggestionIn);
+  const pick = usePickAta();
+  if (!suggestion) return null;
+  const { chapter, section } = suggestion;
+  return (
+    <Line>
+      <Chip
+        role="button"
+        icon="sparkles"
+        label={t('tasks.editor.useReference', { chapter, section, title: ataTitle(chapter) ?? '' })}
+        onPress={() => pick(chapter, section)}
+        testID="suggested-ata"
+      />
+    </Line>
+  );
+}

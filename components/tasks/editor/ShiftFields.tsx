@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '@/components/forms/DateField';
+import { TextField } from '@/components/forms/TextField';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Txt } from '@/components/ui/Txt';
+import { newId } from '@/lib/device/newId';
+import { FormReading } from '@/lib/domain/formReading';
+import { formatHours, parseHours, sumHours } from '@/lib/domain/numbers';
+import type { TaskValues } from '@/lib/domain/taskForm';
+import { dayOf, isWall, shiftDay } from '@/lib/domain/time';
+import { space } from '@/lib/theme';
+import { useTaskForm, useTaskValue } from './useTaskValue';
+
+function typedTotal({ shifts }: TaskValues): number {
+  const reading = new FormReading();
+  return sumHours(
+    shifts.map(({ hours }) => ({ hours: reading.field('hours', () => parseHours(hours)) ?? 0 })),
+  );
+}
+
+/** The day after the last shift, or the task's first day. */
+function nextShiftDay({ shifts, startAt }: TaskValues): string {
+  const last = shifts.at(-1)?.date ?? '';
+  return isWall(`${last}T00:00`) ? shiftDay(last, 1) : dayOf(isWall(startAt) ? startAt : '');
+}
+
+export function ShiftFields(): ReactNode {
+  const { t } = useTranslation();
+  const { control, getValues } = useTaskForm();
+  const { fields, append, remove } = useFieldArray({ control, name: 'shifts', keyName: 'key' });
+  const offered = useTaskValue(
+    (values) =>
+      values.category !== 'Line' || values.shifts.length > 0 || dayOf(values.endAt) > dayOf(values.startAt),
+  );
+  if (!offered) return null;
+
+  const add = (): void =>
+    append({ id: newId(), date: nextShiftDay(getValues()), hours: '', note: '' }, { shouldFocus: false });
+  return (
+    <>
+      {fields.map(({ key }, index) => (
+        <View key={key} style={styles.shift}>
+          <View style={styles.date}>
+            <DateField
+              name={`shifts.${index}.date`}
+              label={t('tasks.editor.shiftDate', { number: index + 1 })}
+            />
+          </View>
+          <View style={styles.hours}>
+            <TextField
+              name={`shifts.${index}.hours`}
+              label={t('tasks.editor.shiftHours')}
+              keyboardType="numbers-and-punctuation"
+            />
+          </View>
+          <IconButton
+            icon="trash-outline"
+            label={t('tasks.editor.removeShift', { number: index + 1 })}
+            onPress={() => remove(index)}
+            style={styles.remove}
+          />
+        </View>
+      ))}
+      <ShiftsTotal />
+      <Button kind="secondary" icon="add" label={t('tasks.editor.addShift')} onPress={add} />
+    </>
+  );
+}
+
+function ShiftsTotal(): ReactNode {
+  const { t } = useTranslation();
+  const total = useTaskValue((values) => (values.shifts.length > 0 ? typedTotal(values) : null));
+  return (
+    <Txt
+      variant={total === null ? 'small' : 'label'}
+      tone={total === null ? 'muted' : undefined}
+      testID="shifts-total"
+    >
+      {total === null
+        ? t('tasks.editor.shiftsHint')
+        : t('tasks.editor.shiftsTotal', { hours: formatHours(total) })}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  shift: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  date: { flexGrow: 2, minWidth: 150 },
+  hours: { flexGrow: 1, flexBasis: 64 },
+  // Level with the inputs, under their labels.
+  remove: { marginTop: space.xl },
+});

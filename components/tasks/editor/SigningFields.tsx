@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { isOwnName } from '@/lib/domain/signing';
+import { useProfile } from '@/store/api/profileApi';
+import { TaskText } from './TaskText';
+import { useTaskValue } from './useTaskValue';
+
+interface SigningFieldsProps {
+  onSignOff: () => void;
+}
+
+export function SigningFields({ onSignOff }: SigningFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const asksLicence = useTaskValue(
+    ({ signedBy, signerLicence }) =>
+      signerLicence !== '' || !profile?.licenceNumber || !isOwnName(signedBy, profile),
+  );
+  const statuses = (['draft', 'completed'] as const).map((value) => ({
+    value,
+    label: t(`terms.status.${value}`),
+  }));
+  return (
+    <Card>
+      <ChoiceField name="status" label={t('terms.taskField.status')} choices={statuses} />
+      <TaskText
+        name="signedBy"
+        hint={asksLicence ? undefined : profile?.licenceNumber}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {asksLicence && <TaskText name="signerLicence" />}
+      <Button kind="secondary" icon="shield-checkmark" label={t('tasks.signOff')} onPress={onSignOff} />
+    </Card>
+  );
+}

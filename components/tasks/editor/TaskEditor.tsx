@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnsavedFormOffer } from '@/components/tasks/UnsavedFormOffer';
+import { goBack } from '@/components/ui/Screen';
+import { announce } from '@/components/ui/toasts';
+import type { UnsavedForm } from '@/lib/db/unsavedForms';
+import { newId } from '@/lib/device/newId';
+import type { Task } from '@/lib/domain/records';
+import { carriedOver, newTaskValues, type TaskValues } from '@/lib/domain/taskForm';
+import { useProfile } from '@/store/api/profileApi';
+import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
+import { TaskForm, type SaveKind, type TaskFormProps } from './TaskForm';
+
+export interface TaskEditorProps extends Omit<TaskFormProps, 'formKey' | 'onSaved'> {
+  /** Opens on the unsaved form with this key in place of `initial`. */
+  resumeKey?: string;
+  /** Which unsaved forms to offer above the fields. */
+  offersUnsaved?: (form: UnsavedForm) => boolean;
+}
+
+interface Visit {
+  formKey: string;
+  initial: TaskValues;
+  note?: string;
+}
+
+const MOST_OFFERS = 3;
+
+const visitTo = ({ key, values }: UnsavedForm): Visit => ({ formKey: key, initial: values });
+
+/** The task form, and where it leads: back, to the signed task, to the next task, or to an unsaved one. */
+export function TaskEditor({
+  resumeKey,
+  offersUnsaved,
+  initial,
+  note,
+  children,
+  ...form
+}: TaskEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { data: unsaved = [] } = useUnsavedFormsQuery();
+  const [visit, setVisit] = useState<Visit>(() => {
+    const resumed = unsaved.find(({ key }) => key === resumeKey);
+    return resumed ? visitTo(resumed) : { formKey: newId(), initial, note };
+  });
+  const offered = unsaved.filter((other) => other.key !== visit.formKey && offersUnsaved?.(other));
+
+  function onSaved(task: Task, kind: SaveKind): void {
+    announce(
+      t(
+        (
+          {
+            save: 'common.saved',
+            another: 'tasks.editor.savedNext',
+            signOff: 'tasks.view.signedDone',
+          } as const
+        )[kind],
+      ),
+    );
+    if (kind === 'another') {
+      const next = newTaskValues({ id: newId(), signedBy: profile?.name, ...carriedOver(task) }, Date.now());
+      setVisit({ formKey: newId(), initial: next, note: t('tasks.editor.carried') });
+    } else if (kind === 'signOff') router.dismissTo(`/tasks/${task.id}`);
+    else goBack(form.backTo);
+  }
+
+  return (
+    <TaskForm key={visit.formKey} {...form} {...visit} onSaved={onSaved}>
+      {offered.slice(0, MOST_OFFERS).map((other) => (
+        <UnsavedFormOffer key={other.key} form={other} onResume={() => setVisit(visitTo(other))} />
+      ))}
+      {children}
+    </TaskForm>
+  );
+}

@@ -1,0 +1,127 @@
+import { memo, useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useRecordForm } from '@/components/forms/useRecordForm';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { Task } from '@/lib/domain/records';
+import { assertSignable } from '@/lib/domain/signing';
+import { readTask, type ShiftValues, type TaskChange, type TaskValues } from '@/lib/domain/taskForm';
+import { useSaveTaskMutation } from '@/store/api/taskEditorApi';
+import { CategorySections } from './CategorySections';
+import { ExtraSections } from './ExtraSections';
+import { SigningFields } from './SigningFields';
+import { TimeFields } from './TimeFields';
+import { useKeptForm } from './useKeptForm';
+import { ActionFields, DescriptionFields, JobFields } from './WorkFields';
+
+export type SaveKind = 'save' | 'another' | 'signOff';
+
+export interface TaskFormProps {
+  title: string;
+  initial: TaskValues;
+  /** The shifts stored for this task; undefined for a task that is not stored yet. */
+  bookedShifts?: ShiftValues[];
+  /** The key under which the form is kept while unsaved. */
+  formKey: string;
+  /** Says where the prefilled values came from. */
+  note?: string;
+  /** Shown above the fields, inside the form's scope. */
+  children?: ReactNode;
+  saveLabel?: string;
+  offersAnother?: boolean;
+  /** Wraps the save. Resolving with undefined leaves the form open and as it is. */
+  aroundSave?: (save: () => Promise<Task>, change: TaskChange) => Promise<Task | undefined>;
+  onSaved: (task: Task, kind: SaveKind) => void;
+  backTo?: string;
+}
+
+const FirstFields = memo(function FirstFields({ note }: Pick<TaskFormProps, 'note'>): ReactNode {
+  return (
+    <>
+      <JobFields note={note} />
+      <DescriptionFields />
+    </>
+  );
+});
+
+const LaterFields = memo(function LaterFields(): ReactNode {
+  return (
+    <>
+      <ActionFields />
+      <TimeFields />
+      <CategorySections />
+      <ExtraSections />
+    </>
+  );
+});
+
+export function TaskForm(props: TaskFormProps): ReactNode {
+  const {
+    title,
+    initial,
+    bookedShifts,
+    formKey,
+    note,
+    children,
+    saveLabel,
+    offersAnother,
+    aroundSave,
+    onSaved,
+    backTo,
+  } = props;
+  const { t } = useTranslation();
+  const signing = useRef(false);
+  const saved = useRef(false);
+  const read = useCallback(
+    (values: TaskValues): TaskChange => {
+      const change = readTask(values, bookedShifts);
+      if (signing.current) assertSignable(change.task);
+      return { ...change, signOff: signing.current };
+    },
+    [bookedShifts],
+  );
+  const editor = useRecordForm(initial, read);
+  const { whileSaving, problem } = useKeptForm(editor.form, formKey, !bookedShifts);
+  const [saveTask] = useSaveTaskMutation({ selectFromResult: () => ({}) });
+  // The first screenful is drawn at once, and what lies under it a moment later.
+  const whole = useDeferredValue(true, false);
+
+  const submit = (kind: SaveKind): void =>
+    void editor.submit(async (values) => {
+      if (saved.current) return;
+      signing.current = kind === 'signOff';
+      const change = read(values);
+      const save = (): Promise<Task> => whileSaving(() => saveTask({ change, formKey }).unwrap());
+      const task = await (aroundSave ? aroundSave(save, change) : save());
+      if (!task) return;
+      saved.current = true;
+      onSaved(task, kind);
+    });
+
+  const buttons = (
+    <>
+      {offersAnother && (
+        <Button
+          grow
+          kind="secondary"
+          label={t('tasks.editor.saveAndAdd')}
+          onPress={() => submit('another')}
+        />
+      )}
+      <Button grow label={saveLabel ?? t('common.save')} onPress={() => submit('save')} />
+    </>
+  );
+
+  return (
+    <FormScreen of={editor} title={title} backTo={backTo} buttons={buttons}>
+      {problem !== undefined && (
+        <Notice hue="orange" message={t('tasks.editor.notKept', { cause: problem })} />
+      )}
+      {children}
+      <FirstFields note={note} />
+      {whole && <LaterFields />}
+      {whole && <SigningFields onSignOff={() => submit('signOff')} />}
+    </FormScreen>
+  );
+}

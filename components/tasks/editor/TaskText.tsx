@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField, type TextFieldProps } from '@/components/forms/TextField';
+import { CODE_FIELDS, PROSE_FIELDS, type TaskField } from '@/lib/domain/taskPresentation';
+
+interface TaskTextProps extends Omit<TextFieldProps, 'name' | 'label'> {
+  name: TaskField;
+}
+
+/** A task's text field, with the label and keyboard that go with its name. */
+export function TaskText({ name, ...props }: TaskTextProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name={name}
+      label={t(`terms.taskField.${name}`)}
+      code={CODE_FIELDS.has(name)}
+      multiline={PROSE_FIELDS.has(name)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AircraftField } from '@/components/aircraft/AircraftField';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { FieldPair } from '@/components/forms/FieldFrame';
+import { PickerField } from '@/components/forms/PickerField';
+import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
+import { Card } from '@/components/ui/Card';
+import { Txt } from '@/components/ui/Txt';
+import { CATEGORIES, TASK_TYPES } from '@/lib/domain/vocabulary';
+import { AtaField, AtaSuggestion } from './AtaField';
+import { TaskText } from './TaskText';
+
+interface JobFieldsProps {
+  /** Says where the prefilled values came from. */
+  note?: string;
+}
+
+/** The four that a new task takes from the last one. */
+export function JobFields({ note }: JobFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const categories = CATEGORIES.map((value) => ({
+    value,
+    label: t(`terms.category.${value}`),
+    ...CATEGORY_LOOKS[value],
+  }));
+  return (
+    <Card>
+      <ChoiceField name="category" label={t('terms.taskField.category')} choices={categories} />
+      <AircraftField name="aircraftId" label={t('terms.taskField.aircraftId')} />
+      <FieldPair>
+        <TaskText half name="location" autoCorrect={false} />
+        <TaskText half name="workOrder" />
+      </FieldPair>
+      {!!note && (
+        <Txt variant="small" tone="muted">
+          {note}
+        </Txt>
+      )}
+    </Card>
+  );
+}
+
+export function DescriptionFields(): ReactNode {
+  return (
+    <Card>
+      <TaskText name="description" />
+      <AtaField />
+    </Card>
+  );
+}
+
+export function ActionFields(): ReactNode {
+  const { t } = useTranslation();
+  const types = TASK_TYPES.map((value) => ({ value, label: t(`terms.taskType.${value}`) }));
+  return (
+    <Card>
+      <AtaSuggestion />
+      <TaskText name="actionTaken" />
+      <PickerField name="taskType" label={t('terms.taskField.taskType')} choices={types} />
+      <TaskText name="dataReference" placeholder="AMM 32-41-11" />
+      <FieldPair>
+        <TaskText half name="dataRevision" autoCorrect={false} />
+        <TaskText half name="ataSection" autoCorrect={false} />
+      </FieldPair>
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { DateInput } from '@/components/ui/DateInput';
+import { Line } from '@/components/ui/Line';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet } from '@/components/ui/Sheet';
+import { Txt } from '@/components/ui/Txt';
+import { lastDays, toggled } from '@/lib/domain/taskFilter';
+import { isWall, today } from '@/lib/domain/time';
+import { STATUSES, TASK_TYPES } from '@/lib/domain/vocabulary';
+import { space } from '@/lib/theme';
+import type { FilterProps } from './FilterChips';
+
+const QUICK_RANGES = [7, 30, 90];
+
+interface FilterSheetProps extends FilterProps {
+  onClose: () => void;
+}
+
+/** Each change applies at once, to the list behind the sheet. */
+export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { statuses, taskTypes } = filter;
+  return (
+    <Sheet
+      title={t('tasks.list.filters')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <SectionLabel>{t('terms.taskField.status')}</SectionLabel>
+      <Line>
+        {STATUSES.map((status) => (
+          <Chip
+            key={status}
+            role="checkbox"
+            label={t(`terms.status.${status}`)}
+            selected={statuses?.includes(status)}
+            onPress={() => onChange({ ...filter, statuses: toggled(statuses, status) })}
+            testID={`option-${status}`}
+          />
+        ))}
+      </Line>
+      <SectionLabel>{t('terms.taskField.taskType')}</SectionLabel>
+      <Line>
+        {TASK_TYPES.map((type) => (
+          <Chip
+            key={type}
+            role="checkbox"
+            label={t(`terms.taskType.${type}`)}
+            selected={taskTypes?.includes(type)}
+            onPress={() => onChange({ ...filter, taskTypes: toggled(taskTypes, type) })}
+            testID={`option-${type}`}
+          />
+        ))}
+      </Line>
+      <SectionLabel>{t('tasks.list.dates')}</SectionLabel>
+      <DateRange filter={filter} onChange={onChange} />
+    </Sheet>
+  );
+}
+
+function DateRange({ filter, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  // Half-typed dates stay here and do not reach the filter.
+  const [typed, setTyped] = useState({ from: filter.from ?? '', to: filter.to ?? '' });
+  function change(range: typeof typed): void {
+    const whole = (day: string): string | undefined => (isWall(`${day}T00:00`) ? day : undefined);
+    setTyped(range);
+    onChange({ ...filter, from: whole(range.from), to: whole(range.to) });
+  }
+  return (
+    <>
+      <Line role="radiogroup">
+        {QUICK_RANGES.map((days) => {
+          const { from = '' } = lastDays(days, today());
+          const selected = typed.from === from && typed.to === '';
+          return (
+            <Chip
+              key={days}
+              label={t('tasks.list.lastDays', { days })}
+              selected={selected}
+              onPress={() => change({ from: selected ? '' : from, to: '' })}
+            />
+          );
+        })}
+      </Line>
+      {(['from', 'to'] as const).map((end) => (
+        <View key={end} style={styles.end}>
+          <Txt variant="label" tone="muted">
+            {t(`tasks.list.${end}`)}
+          </Txt>
+          <DateInput
+            optional
+            label={t(`tasks.list.${end}`)}
+            value={typed[end]}
+            onChange={(day) => change({ ...typed, [end]: day })}
+            testID={`field-${end}`}
+          />
+        </View>
+      ))}
+      {!!filter.from && !!filter.to && filter.to < filter.from && (
+        <Txt variant="label" tone="danger" role="alert" testID="error-to">
+          {t('tasks.list.reversed')}
+        </Txt>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { gap: space.xs },
+});

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
+import { confirmTaskDelete, deleteTaskWithUndo, taskName } from '@/components/tasks/taskRemoval';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Txt } from '@/components/ui/Txt';
+import type { TaskSummary } from '@/lib/db/taskList';
+import { formatHours } from '@/lib/domain/numbers';
+import { joinPresent } from '@/lib/domain/text';
+import { formatDaySpan } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
+import { space, useColors } from '@/lib/theme';
+
+interface TaskRowProps {
+  task: TaskSummary;
+}
+
+export const TaskRow = memo(function TaskRow({ task }: TaskRowProps): ReactNode {
+  const { id, category, status } = task;
+  const { icon, hue } = CATEGORY_LOOKS[category];
+  const colors = useColors();
+  return (
+    <SwipeRow
+      id={id}
+      name={taskName(task)}
+      onOpen={() => router.push(`/tasks/${id}`)}
+      onEdit={() => router.push(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
+      confirmDelete={() => confirmTaskDelete(task)}
+      onDelete={() => deleteTaskWithUndo(id)}
+      extra={{
+        label: t('tasks.view.logAgain'),
+        icon: 'copy',
+        onPress: () => router.push(`/tasks/new?again=${id}`),
+      }}
+    >
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <Icon name={icon} size={20} color={colors[hue].ink} />
+          <Txt code style={styles.registration}>
+            {task.registration || t('tasks.unknownAircraft')}
+          </Txt>
+          <Pill label={t(`terms.status.${status}`)} hue={STATUS_HUES[status]} />
+        </View>
+        <Txt numberOfLines={2}>{task.description}</Txt>
+        <Txt variant="small" tone="muted">
+          {joinPresent([
+            t(`terms.category.${category}`),
+            t('tasks.ata', { code: task.ata }),
+            formatDaySpan(task.firstDay, task.lastDay),
+            formatHours(task.hours),
+          ])}
+        </Txt>
+      </View>
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { gap: space.xs },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  registration: { flexGrow: 1 },
+});

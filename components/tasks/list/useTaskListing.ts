@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { useToday } from '@/components/ui/useToday';
+import { defaultListing, listingFromLink, type TaskLink, type TaskListing } from '@/lib/domain/taskFilter';
+import { useProfile } from '@/store/api/profileApi';
+
+interface ListingState {
+  listing: TaskListing;
+  setListing: (listing: TaskListing) => void;
+  search: string;
+  setSearch: (search: string) => void;
+}
+
+/** What the Tasks tab lists: what a link asked for, else the user's last choice, else the role's default. */
+export function useTaskListing(): ListingState {
+  const role = useProfile()?.role ?? 'technician';
+  const today = useToday();
+  const link = JSON.stringify(useLocalSearchParams<TaskLink>());
+  const [chosen, setChosen] = useState<TaskListing>();
+  const [search, setSearch] = useState('');
+
+  const linked = useMemo(() => listingFromLink(JSON.parse(link) as TaskLink), [link]);
+  const [lastLinked, setLastLinked] = useState(linked);
+  if (linked !== lastLinked) {
+    setLastLinked(linked);
+    // A link opens exactly what it counted.
+    if (linked) setSearch('');
+  }
+
+  const setListing = useCallback(
+    (next: TaskListing) => {
+      setChosen(next);
+      if (linked)
+        router.setParams(
+          Object.fromEntries(Object.keys(JSON.parse(link) as TaskLink).map((name) => [name, undefined])),
+        );
+    },
+    [link, linked],
+  );
+  const listing = useMemo(
+    () => linked ?? chosen ?? defaultListing(role, today),
+    [linked, chosen, role, today],
+  );
+  return { listing, setListing, search, setSearch };
+}

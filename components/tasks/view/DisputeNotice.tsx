@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { announceFailure } from '@/components/ui/toasts';
+import type { TaskDetails } from '@/lib/db/taskDetails';
+import { formatMoment } from '@/lib/domain/time';
+import { useKeepCurrentVersionMutation, useRestoreSignedVersionMutation } from '@/store/api/tasksApi';
+import { SignedVersionButton } from './SignedVersion';
+
+export function DisputeNotice({ task, history, disputedIds }: TaskDetails): ReactNode {
+  const { t } = useTranslation();
+  const [restore] = useRestoreSignedVersionMutation();
+  const [keep] = useKeepCurrentVersionMutation();
+  const entry = history.findLast(({ id }) => disputedIds.includes(id));
+  if (!entry) return null;
+  const message = t(task.deleted ? 'tasks.dispute.deleted' : 'tasks.dispute.edited', {
+    time: formatMoment(entry.at),
+  });
+  return (
+    <Notice hue="red" message={message} testID="dispute">
+      <Button
+        grow
+        label={t('tasks.dispute.restore')}
+        onPress={() => restore(entry.id).unwrap().catch(announceFailure)}
+      />
+      <SignedVersionButton entry={entry} />
+      <Button
+        kind="secondary"
+        label={t('tasks.dispute.keep')}
+        onPress={() => keep(task.id).unwrap().catch(announceFailure)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
+import { Sheet } from '@/components/ui/Sheet';
+import type { SignOff } from '@/lib/domain/records';
+import { TASK_SECTIONS, type TaskSection } from '@/lib/domain/taskPresentation';
+import { formatMoment } from '@/lib/domain/time';
+import { TaskFacts } from './TaskFacts';
+
+interface SignedVersionProps {
+  entry: SignOff;
+}
+
+/** Opens the task as that entry signed it: a correction leaves the original visible. */
+export function SignedVersionButton({
+  entry: { task, workSessions = [], at, registration },
+}: SignedVersionProps): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  if (!task) return null;
+  return (
+    <>
+      <Button kind="secondary" label={t('tasks.view.showSigned')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('tasks.view.asSigned', { time: formatMoment(at) })} onClose={() => setOpen(false)}>
+          <Fact code label={t('terms.taskField.aircraftId')} value={registration} />
+          <TaskFacts
+            task={task}
+            shifts={workSessions}
+            sections={Object.keys(TASK_SECTIONS) as TaskSection[]}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

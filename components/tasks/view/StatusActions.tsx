@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Line } from '@/components/ui/Line';
+import { Notice } from '@/components/ui/Notice';
+import { announce } from '@/components/ui/toasts';
+import type { Task } from '@/lib/domain/records';
+import { messageOf } from '@/lib/domain/ruleError';
+import { useCompleteTaskMutation, useSignOffTaskMutation } from '@/store/api/tasksApi';
+import { ReopenSheet } from './ReopenSheet';
+
+interface StatusActionsProps {
+  task: Task;
+}
+
+/** The step that the task's status allows next. */
+export function StatusActions({ task: { id, status, updatedAt } }: StatusActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const [complete] = useCompleteTaskMutation();
+  const [signOff, { isLoading: signing }] = useSignOffTaskMutation();
+  const [reopening, setReopening] = useState(false);
+  const [refusal, setRefusal] = useState<{ message: string; of: string }>();
+
+  function step(run: () => Promise<unknown>): void {
+    run().catch((error: unknown) => setRefusal({ message: messageOf(error), of: updatedAt }));
+  }
+  const sign = (): Promise<void> =>
+    signOff(id)
+      .unwrap()
+      .then(() => announce(t('tasks.view.signedDone')));
+
+  return (
+    <>
+      {refusal?.of === updatedAt && <Notice hue="red" message={refusal.message} testID="error-status" />}
+      {/* Mark completed and Sign off take opposite sides, so that a double tap cannot sign. */}
+      <Line>
+        {status === 'draft' && (
+          <Button
+            grow
+            icon="checkmark"
+            label={t('tasks.view.complete')}
+            onPress={() => step(() => complete(id).unwrap())}
+            style={styles.half}
+          />
+        )}
+        {status !== 'signed' && (
+          <Button
+            grow
+            kind="secondary"
+            icon="create"
+            label={t('common.edit')}
+            onPress={() => router.push(`/tasks/${id}/edit`)}
+            style={styles.half}
+          />
+        )}
+        {status === 'completed' && (
+          <Button
+            grow
+            icon="shield-checkmark"
+            label={t('tasks.signOff')}
+            disabled={signing}
+            onPress={() => step(sign)}
+            style={styles.half}
+          />
+        )}
+        {status === 'signed' && (
+          <Button
+            grow
+            kind="secondary"
+            icon="lock-open"
+            label={t('tasks.reopen')}
+            onPress={() => setReopening(true)}
+          />
+        )}
+      </Line>
+      {reopening && <ReopenSheet taskId={id} onClose={() => setReopening(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { minWidth: '48%' },
+});

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttachmentStrip } from '@/components/media/AttachmentStrip';
+import { Card } from '@/components/ui/Card';
+import { Fact, Facts } from '@/components/ui/Fact';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { formatHours, sumHours } from '@/lib/domain/numbers';
+import type { Task, WorkSession } from '@/lib/domain/records';
+import {
+  CODE_FIELDS,
+  PROSE_FIELDS,
+  shiftText,
+  TASK_SECTIONS,
+  taskFieldText,
+  type TaskField,
+  type TaskSection,
+} from '@/lib/domain/taskPresentation';
+import { workDaysOf } from '@/lib/domain/workDays';
+
+/** Where a tap on a field's value leads. */
+function linkOf(field: TaskField, value: string, registration: string): (() => void) | undefined {
+  if (field === 'serialOff' || field === 'serialOn')
+    return () => router.push({ pathname: '/part', params: { serial: value } });
+  if (field === 'workPackage')
+    return () => router.push({ pathname: '/package', params: { name: value, registration } });
+  return undefined;
+}
+
+export interface TaskFactsProps {
+  task: Task;
+  shifts: readonly WorkSession[];
+  /** Given where serials and the work package should be links. */
+  registration?: string;
+  sections: readonly TaskSection[];
+}
+
+/** A labelled card for each section that holds anything. */
+export function TaskFacts({ task, shifts, registration, sections }: TaskFactsProps): ReactNode {
+  const { t } = useTranslation();
+  return sections.map((section) => {
+    const fields = TASK_SECTIONS[section].filter((field) => taskFieldText(task, field) !== '');
+    if (fields.length === 0) return null;
+    return (
+      <Section key={section} title={t(`terms.taskSection.${section}`)}>
+        <Facts>
+          {fields.map((field) => {
+            const value = taskFieldText(task, field);
+            return (
+              <Fact
+                key={field}
+                label={t(`terms.taskField.${field}`)}
+                value={value}
+                code={CODE_FIELDS.has(field)}
+                wide={PROSE_FIELDS.has(field)}
+                onPress={registration === undefined ? undefined : linkOf(field, value, registration)}
+                testID={`value-${field}`}
+              />
+            );
+          })}
+          {section === 'time' && (
+            <>
+              <Fact
+                label={t('terms.taskField.manHours')}
+                value={formatHours(sumHours(workDaysOf(task, shifts)))}
+                testID="value-manHours"
+              />
+              <Fact
+                wide
+                label={t('terms.taskField.shifts')}
+                value={shifts.map(shiftText).join('\n')}
+                testID="value-shifts"
+              />
+            </>
+          )}
+        </Facts>
+      </Section>
+    );
+  });
+}
+
+export function TaskPictures({ task }: Pick<TaskFactsProps, 'task'>): ReactNode {
+  const { t } = useTranslation();
+  return (['photoUris', 'scanImageUris'] as const).map(
+    (field) =>
+      !!task[field]?.length && (
+        <Section key={field} title={t(`terms.taskField.${field}`)}>
+          <AttachmentStrip uris={task[field]} />
+        </Section>
+      ),
+  );
+}
+
+interface SectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+function Section({ title, children }: SectionProps): ReactNode {
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <Card>{children}</Card>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { Txt } from '@/components/ui/Txt';
+import type { TaskDetails } from '@/lib/db/taskDetails';
+import { aircraftTypeOf } from '@/lib/domain/aircraft';
+import { signingOf } from '@/lib/domain/signing';
+import { joinPresent } from '@/lib/domain/text';
+import { formatMoment } from '@/lib/domain/time';
+
+/** The aircraft, the status and who signed. A tap opens the aircraft. */
+export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode {
+  const { t } = useTranslation();
+  const { icon, hue } = CATEGORY_LOOKS[task.category];
+  const signer = joinPresent(
+    [task.signedBy, signingOf(task, history)?.licenceNumber ?? task.signerLicence],
+    ', ',
+  );
+  return (
+    <Card onPress={aircraft ? () => router.push(`/aircraft/${aircraft.id}`) : undefined}>
+      <Line>
+        <IconDisc name={icon} hue={hue} />
+        <View style={styles.aircraft}>
+          <Txt code variant="heading" testID="value-registration">
+            {aircraft?.registration ?? t('tasks.unknownAircraft')}
+          </Txt>
+          <Txt variant="small" tone="muted">
+            {joinPresent([aircraft && aircraftTypeOf(aircraft), t(`terms.category.${task.category}`)])}
+          </Txt>
+        </View>
+        <Pill label={t(`terms.status.${task.status}`)} hue={STATUS_HUES[task.status]} testID="value-status" />
+      </Line>
+      {task.status === 'signed' ? (
+        <Txt variant="small" hue="green">
+          {task.signedAt
+            ? t('tasks.view.signedNote', { signer, time: formatMoment(task.signedAt) })
+            : t('tasks.view.signedUndated', { signer })}
+        </Txt>
+      ) : (
+        signer !== '' && (
+          <Txt variant="small" tone="muted">
+            {t('tasks.view.toBeSignedBy', { signer })}
+          </Txt>
+        )
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  aircraft: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+});

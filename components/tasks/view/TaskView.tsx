@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeletedNotice } from '@/components/deleted/DeletedNotice';
+import { SyncPill } from '@/components/sync/SyncPill';
+import { confirmTaskDelete, deleteTaskWithUndo } from '@/components/tasks/taskRemoval';
+import { Button, IconButton } from '@/components/ui/Button';
+import { goBack, Page, Screen } from '@/components/ui/Screen';
+import { announceFailure } from '@/components/ui/toasts';
+import type { TaskDetails } from '@/lib/db/taskDetails';
+import { DisputeNotice } from './DisputeNotice';
+import { SignOffHistory } from './SignOffHistory';
+import { StatusActions } from './StatusActions';
+import { TaskFacts, TaskPictures } from './TaskFacts';
+import { TaskHeading } from './TaskHeading';
+
+const FIRST_SECTIONS = ['work', 'time'] as const;
+const LATER_SECTIONS = ['line', 'base', 'component', 'parts', 'engineer'] as const;
+
+export function TaskView(details: TaskDetails): ReactNode {
+  const { t } = useTranslation();
+  const { task, aircraft, shifts, history, disputedIds } = details;
+  const facts = { task, shifts, registration: aircraft?.registration ?? '' };
+  // The first screenful is drawn at once, and what lies under it a moment later.
+  const whole = useDeferredValue(true, false);
+
+  async function remove(): Promise<void> {
+    if (!(await confirmTaskDelete({ ...task, registration: facts.registration }))) return;
+    await deleteTaskWithUndo(task.id);
+    goBack('/tasks');
+  }
+
+  const actions = !task.deleted && (
+    <>
+      <SyncPill />
+      <IconButton
+        icon="copy-outline"
+        label={t('tasks.view.logAgain')}
+        onPress={() => router.push(`/tasks/new?again=${task.id}`)}
+      />
+      <IconButton
+        icon="print-outline"
+        label={t('tasks.view.record')}
+        onPress={() => router.push(`/reports?taskId=${task.id}`)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('tasks.one')}
+      backTo="/tasks"
+      actions={actions}
+      footer={!task.deleted && <StatusActions task={task} />}
+    >
+      <Page>
+        {disputedIds.length > 0 ? (
+          <DisputeNotice {...details} />
+        ) : (
+          task.deleted && <DeletedNotice entity="task" id={task.id} message={t('tasks.view.isDeleted')} />
+        )}
+        <TaskHeading {...details} />
+        <TaskFacts {...facts} sections={FIRST_SECTIONS} />
+        {whole && (
+          <>
+            <TaskFacts {...facts} sections={LATER_SECTIONS} />
+            <TaskPictures task={task} />
+            <SignOffHistory history={history} />
+            {task.status !== 'signed' && !task.deleted && (
+              <Button
+                kind="quiet"
+                icon="trash-outline"
+                label={t('common.delete')}
+                onPress={() => void remove().catch(announceFailure)}
+              />
+            )}
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
