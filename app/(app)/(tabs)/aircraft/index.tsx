@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FleetList } from '@/components/aircraft/FleetList';
+import { IconButton } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Loaded } from '@/components/ui/States';
+import { useFleetQuery, useLastTaskDaysQuery } from '@/store/api/aircraftApi';
+
+export default function FleetScreen(): ReactNode {
+  const { t } = useTranslation();
+  const fleet = useFleetQuery();
+  const lastTaskDays = useLastTaskDaysQuery();
+  return (
+    <Screen
+      tab
+      title={t('common.tabs.aircraft')}
+      actions={
+        <IconButton
+          filled
+          icon="add"
+          label={t('aircraft.new')}
+          onPress={() => router.push('/aircraft/new')}
+        />
+      }
+    >
+      <Loaded query={fleet}>
+        {(all) => (
+          <Loaded query={lastTaskDays}>{(days) => <FleetList fleet={all} lastTaskDays={days} />}</Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

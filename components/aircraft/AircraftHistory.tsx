@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AtaPicker } from '@/components/tasks/AtaPicker';
+import { CategoryChips } from '@/components/tasks/list/FilterChips';
+import { TaskList } from '@/components/tasks/list/TaskList';
+import { NewTaskButton } from '@/components/tasks/NewTaskButton';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/States';
+import type { Aircraft } from '@/lib/domain/records';
+import { isFiltered, type TaskFilter } from '@/lib/domain/taskFilter';
+
+interface AircraftHistoryProps {
+  aircraft: Aircraft;
+}
+
+export function AircraftHistory({
+  aircraft: { id, registration, deleted },
+}: AircraftHistoryProps): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<TaskFilter>({});
+  const [picking, setPicking] = useState(false);
+  const chapter = filter.ata && t('tasks.ata', { code: filter.ata });
+  return (
+    <>
+      <ChipRow>
+        {chapter ? (
+          <Chip
+            selected
+            role="button"
+            icon="close"
+            label={chapter}
+            aria-label={t('tasks.list.remove', { filter: chapter })}
+            onPress={() => setFilter({ ...filter, ata: undefined })}
+          />
+        ) : (
+          <Chip
+            role="button"
+            icon="options"
+            label={t('tasks.list.chapter')}
+            aria-label={t('terms.taskField.ataChapter')}
+            onPress={() => setPicking(true)}
+            testID="field-ataChapter"
+          />
+        )}
+        <CategoryChips filter={filter} onChange={setFilter} />
+      </ChipRow>
+      <TaskList
+        listing={{ grouping: 'date', filter: { ...filter, registration } }}
+        empty={
+          <EmptyState
+            icon="clipboard"
+            hue="grey"
+            title={t(isFiltered(filter) ? 'tasks.list.noMatch' : 'tasks.list.empty')}
+          />
+        }
+      />
+      {!deleted && <NewTaskButton aircraftId={id} />}
+      {picking && (
+        <AtaPicker onPick={(ata) => setFilter({ ...filter, ata })} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

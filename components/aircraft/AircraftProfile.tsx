@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DeletedNotice } from '@/components/deleted/DeletedNotice';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import type { Aircraft } from '@/lib/domain/records';
+import { joinPresent } from '@/lib/domain/text';
+import { space } from '@/lib/theme';
+import { AircraftHistory } from './AircraftHistory';
+import { AircraftIdentity } from './AircraftIdentity';
+
+const TABS = ['history', 'analytics', 'notes'] as const;
+
+interface AircraftProfileProps {
+  aircraft: Aircraft;
+}
+
+export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('history');
+  const { id, serialNumber: serial, operator, totalHours: hours, totalCycles: cycles } = aircraft;
+  const detail = joinPresent([
+    serial && t('aircraft.serial', { serial }),
+    operator,
+    hours !== undefined && t('aircraft.hours', { hours }),
+    cycles !== undefined && t('aircraft.cycles', { cycles }),
+  ]);
+  const actions = (
+    <>
+      <IconButton
+        icon="print-outline"
+        label={t('aircraft.report')}
+        onPress={() => router.push(`/reports?aircraftId=${id}`)}
+      />
+      {!aircraft.deleted && (
+        <IconButton
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => router.push(`/aircraft/${id}/edit`)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen title={t('common.tabs.aircraft')} backTo="/aircraft" actions={actions}>
+      <Card style={styles.summary} testID="aircraft-summary">
+        <AircraftIdentity aircraft={aircraft} detail={detail} />
+        {aircraft.deleted && <DeletedNotice entity="aircraft" id={id} message={t('aircraft.isDeleted')} />}
+      </Card>
+      <SegmentedTabs
+        values={TABS}
+        labelOf={(value) => t(`aircraft.tabs.${value}`)}
+        selected={tab}
+        onSelect={setTab}
+      />
+      {tab === 'history' && <AircraftHistory aircraft={aircraft} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginHorizontal: space.lg, marginBottom: space.xs },
+});

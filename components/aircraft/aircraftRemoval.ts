@@ -1,0 +1,44 @@
+import type { RowRecord } from '@/components/swipe/rowController';
+import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
+import { ask, confirmDelete } from '@/components/ui/dialogs';
+import type { Aircraft } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
+import { store } from '@/store';
+import { aircraftApi } from '@/store/api/aircraftApi';
+
+/** The aircraft whose last confirm said that its tasks go too. */
+let deleteTasksOf: string | undefined;
+
+export function aircraftRemoval({
+  id,
+  registration,
+}: Aircraft): Pick<RowRecord, 'confirmDelete' | 'onDelete'> {
+  return {
+    async confirmDelete() {
+      deleteTasksOf = undefined;
+      const title = t('aircraft.delete.title', { registration });
+      const { total, signed } = await store
+        .dispatch(aircraftApi.endpoints.linkedTasks.initiate(id, { subscribe: false, forceRefetch: true }))
+        .unwrap();
+      if (total === 0) return confirmDelete(title, t('aircraft.delete.noTasks'));
+      const answer = await ask({
+        title,
+        message: t('aircraft.delete.tasks', { count: total, signed }),
+        answers: [
+          { value: 'withTasks', label: t('aircraft.delete.withTasks'), kind: 'danger' },
+          { value: 'keepTasks', label: t('aircraft.delete.keepTasks') },
+        ],
+      });
+      if (answer === 'withTasks') deleteTasksOf = id;
+      return answer !== undefined;
+    },
+    async onDelete() {
+      await store
+        .dispatch(
+          aircraftApi.endpoints.deleteAircraft.initiate({ id, withTasks: deleteTasksOf === id }, UNTRACKED),
+        )
+        .unwrap();
+      offerRestore(t('aircraft.delete.done', { registration }), { entity: 'aircraft', id });
+    },
+  };
+}
