@@ -2,6 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import type * as phone from './useBrowserLeave';
 
+let onStep: ((event: PopStateEvent) => Promise<void>) | undefined;
+
+/** Call before the router mounts: a window's listeners run in the order in which they were added. */
+export const watchBrowserBack: typeof phone.watchBrowserBack = () =>
+  addEventListener('popstate', (event) => void onStep?.(event));
+
+const askBeforeUnload = (event: Event): void => event.preventDefault();
+
 /**
  * The browser's Back resets the whole navigator, which never asks a nested screen. So its event is held
  * back from the router, the editor's address is put back, and the step is taken again once allowed.
@@ -12,7 +20,6 @@ export const useBrowserLeave: typeof phone.useBrowserLeave = (guarded, mayLeave)
       if (!guarded) return undefined;
       const { state } = history;
       const { href } = location;
-      const listening = new AbortController();
       let asking = false;
 
       async function holdBack(event: PopStateEvent): Promise<void> {
@@ -23,13 +30,18 @@ export const useBrowserLeave: typeof phone.useBrowserLeave = (guarded, mayLeave)
         const leaving = await mayLeave();
         asking = false;
         if (!leaving) return;
-        listening.abort();
+        release();
         history.back();
       }
 
-      const { signal } = listening;
-      addEventListener('popstate', (event) => void holdBack(event), { capture: true, signal });
-      addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-      return () => listening.abort();
+      function release(): void {
+        if (onStep !== holdBack) return;
+        onStep = undefined;
+        removeEventListener('beforeunload', askBeforeUnload);
+      }
+
+      onStep = holdBack;
+      addEventListener('beforeunload', askBeforeUnload);
+      return release;
     }, [guarded, mayLeave]),
   );
