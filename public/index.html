@@ -22,6 +22,8 @@
       }
       #root {
         display: flex;
+        /* A hidden toast waits below the window, and focusing a field could scroll the whole app up to it. */
+        overflow: clip;
       }
     </style>
   </head>

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Keyboard, Platform } from 'react-native';
+import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { verifyOwner, verifyOwnerAfresh } from '@/lib/device/ownerCheck';
+import { space } from '@/lib/theme';
 import { useAppDispatch } from '@/store/hooks';
 import { changePreferences } from '@/store/preferencesSlice';
 import { useUnlockMethod } from './useUnlockMethod';
@@ -52,21 +53,27 @@ export function LockScreen({ away, onUnlocked }: LockScreenProps): ReactNode {
     <Screen first title={t('common.appName')}>
       <Page testID="lock-screen">
         <EmptyState icon="lock-closed" title={t('lock.locked')} message={method && t(`lock.ask.${method}`)}>
-          {method === 'biometric' && (
-            <Button icon="finger-print" label={t('lock.unlock')} onPress={() => attempt(verifyOwner)} />
-          )}
-          {(method === 'passcode' || (method === 'biometric' && failed)) && (
-            <Button
-              kind={method === 'passcode' ? 'primary' : 'secondary'}
-              icon="keypad"
-              label={t('lock.usePasscode')}
-              onPress={() => attempt(verifyOwnerAfresh)}
-            />
-          )}
-          {method === 'none' && <Button label={t('lock.turnOff')} onPress={turnOff} />}
+          <View style={styles.buttons}>
+            {method === 'biometric' && (
+              <Button icon="finger-print" label={t('lock.unlock')} onPress={() => attempt(verifyOwner)} />
+            )}
+            {(method === 'passcode' || (method === 'biometric' && failed)) && (
+              <Button
+                kind={method === 'passcode' ? 'primary' : 'secondary'}
+                icon="keypad"
+                label={t('lock.usePasscode')}
+                onPress={() => attempt(verifyOwnerAfresh)}
+              />
+            )}
+            {method === 'none' && <Button label={t('lock.turnOff')} onPress={turnOff} />}
+            {failed && method !== 'none' && <Notice hue="red" message={t('lock.failed')} />}
+          </View>
         </EmptyState>
-        {failed && method !== 'none' && <Notice hue="red" message={t('lock.failed')} />}
       </Page>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { width: '100%', maxWidth: 360, gap: space.md, marginTop: space.md },
+});

@@ -24,7 +24,7 @@ export function AttachmentsField({ allowPdf, ...frame }: AttachmentsFieldProps):
     onPicked: (refs) => onChange([...(form.getValues(frame.name) ?? []), ...refs]),
   });
   return (
-    <FieldFrame {...frame} error={picker.problem ?? error}>
+    <FieldFrame {...frame} error={error}>
       <AttachmentStrip uris={value} onRemove={(uri) => onChange(value.filter((other) => other !== uri))} />
       <PickButtons picker={picker} allowPdf={allowPdf} />
     </FieldFrame>

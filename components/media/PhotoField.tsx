@@ -26,7 +26,7 @@ export function PhotoField({ initials, ...frame }: PhotoFieldProps): ReactNode {
     onPicked: ([ref = '']) => onChange(ref),
   });
   return (
-    <FieldFrame {...frame} error={picker.problem ?? error}>
+    <FieldFrame {...frame} error={error}>
       <Line>
         <Avatar uri={value} initials={initials} size={72} />
         {!!value && <Button kind="quiet" label={t('media.removePhoto')} onPress={() => onChange('')} />}

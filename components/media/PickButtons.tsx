@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { canOpenSystemSettings, openSystemSettings } from '@/lib/device/systemSettings';
@@ -20,11 +20,23 @@ interface PickButtonsProps {
   allowPdf?: boolean;
 }
 
-export function PickButtons({ picker: { pick, busy, denied }, allowPdf }: PickButtonsProps): ReactNode {
+export function PickButtons({
+  picker: { name, pick, busy, denied, problem },
+  allowPdf,
+}: PickButtonsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={styles.stack}>
+      {/* Above the buttons, which may be the last thing in view. */}
+      {!!problem && <Notice hue="red" message={problem} testID={`error-${name}`} />}
+      {denied && (
+        <Notice hue="orange" message={t('media.cameraDenied')}>
+          {canOpenSystemSettings && (
+            <Button kind="quiet" label={t('media.openSettings')} onPress={() => void openSystemSettings()} />
+          )}
+        </Notice>
+      )}
       <Line>
         {SOURCES.filter(({ source }) => allowPdf || source !== 'pdf').map(({ source, icon, label }) => (
           <Chip
@@ -38,13 +50,6 @@ export function PickButtons({ picker: { pick, busy, denied }, allowPdf }: PickBu
         ))}
         {busy && <ActivityIndicator aria-label={t('media.adding')} color={colors.action} />}
       </Line>
-      {denied && (
-        <Notice hue="orange" message={t('media.cameraDenied')}>
-          {canOpenSystemSettings && (
-            <Button kind="quiet" label={t('media.openSettings')} onPress={() => void openSystemSettings()} />
-          )}
-        </Notice>
-      )}
     </View>
   );
 }

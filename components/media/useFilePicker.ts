@@ -8,6 +8,7 @@ import { messageOf } from '@/lib/domain/ruleError';
 export type FileSource = 'camera' | 'library' | 'pdf';
 
 export interface FilePicker {
+  name: string;
   pick: (source: FileSource) => void;
   busy: boolean;
   /** The camera was refused. */
@@ -55,5 +56,5 @@ export function useFilePicker({ name, longestSide, multiple, onPicked }: FilePic
     const received = receive(picking).then(() => setBusy(false));
   }
 
-  return { pick, busy, denied, problem };
+  return { name, pick, busy, denied, problem };
 }

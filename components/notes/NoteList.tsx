@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAfterFold } from '@/components/swipe/folds';
+import { CardList } from '@/components/swipe/CardList';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
 import { Button } from '@/components/ui/Button';
 import { confirmDelete } from '@/components/ui/dialogs';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { EmptyState, Loaded } from '@/components/ui/States';
-import { offerUndo } from '@/components/ui/toasts';
 import { Txt } from '@/components/ui/Txt';
 import type { NoteFilter, NoteSummary } from '@/lib/db/notes';
-import { space } from '@/lib/theme';
 import { deletedApi } from '@/store/api/deletedApi';
 import { useNotesQuery } from '@/store/api/notesApi';
 import { useAppDispatch } from '@/store/hooks';
@@ -30,32 +28,23 @@ export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const query = useNotesQuery({ ...filter, limit });
-  const data = useAfterFold(query.data);
+  const empty = (
+    <EmptyState icon="document-text" hue="orange" title={t('notes.empty')} message={t('notes.emptyHint')}>
+      <Button icon="add" label={t('notes.new')} onPress={onNew} />
+    </EmptyState>
+  );
   return (
-    <Loaded query={{ ...query, data }}>
-      {(notes) =>
-        notes.length === 0 ? (
-          <EmptyState
-            icon="document-text"
-            hue="orange"
-            title={t('notes.empty')}
-            message={t('notes.emptyHint')}
-          >
-            <Button icon="add" label={t('notes.new')} onPress={onNew} />
-          </EmptyState>
-        ) : (
-          <FlashList
-            data={notes}
-            keyExtractor={(note) => note.id}
-            renderItem={({ item }) => <NoteRow note={item} />}
-            ListHeaderComponent={header}
-            onEndReached={() => notes.length === limit && setLimit(limit + PAGE)}
-            // A new note goes on top, and must not stay out of sight there.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-          />
-        )
-      }
+    <Loaded query={query}>
+      {(notes) => (
+        <CardList
+          items={notes}
+          subject={filter.categories?.[0]}
+          renderItem={({ item }) => <NoteRow note={item} />}
+          ListHeaderComponent={header}
+          onEndReached={() => notes.length === limit && setLimit(limit + PAGE)}
+          empty={empty}
+        />
+      )}
     </Loaded>
   );
 }
@@ -63,12 +52,12 @@ export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode
 function NoteRow({ note }: { note: NoteSummary }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { id, title, opening, category, registration, attachments } = note;
+  const { key: id, title, opening, category, registration, attachments } = note;
 
   async function remove(): Promise<void> {
-    const { deleteRecord, restoreRecord } = deletedApi.endpoints;
-    await dispatch(deleteRecord.initiate({ entity: 'note', id })).unwrap();
-    offerUndo(t('notes.deleted'), () => dispatch(restoreRecord.initiate({ entity: 'note', id })).unwrap());
+    const key = { entity: 'note', id } as const;
+    await dispatch(deletedApi.endpoints.deleteRecord.initiate(key, UNTRACKED)).unwrap();
+    offerRestore(t('notes.deleted'), key);
   }
 
   return (
@@ -110,6 +99,5 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingVertical: space.sm },
   words: { gap: 2 },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -68,7 +68,12 @@ function LinkedText({ text }: { text: string }): ReactNode {
             key={index}
             role="link"
             tone="action"
-            onPress={() => void openLink(part.text).catch(announceFailure)}
+            // A real link in the browser, which the keyboard can follow.
+            {...(Platform.OS === 'web' && { href: part.text })}
+            onPress={(event) => {
+              event.preventDefault();
+              openLink(part.text).catch(announceFailure);
+            }}
             style={styles.link}
           >
             {part.text}

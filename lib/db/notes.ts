@@ -40,7 +40,9 @@ export interface NoteFilter {
   limit: number;
 }
 
-export interface NoteSummary extends Pick<Note, 'id' | 'title' | 'category'> {
+export interface NoteSummary extends Pick<Note, 'title' | 'category'> {
+  /** The note's id. */
+  key: string;
   opening: string;
   attachments: number;
   registration: string | null;
@@ -51,7 +53,7 @@ export function listNotes(db: Db, { categories, aircraftId, limit }: NoteFilter)
   const ofAircraft = sql`${aircraft.registration} = (select registration from ${aircraft} where id = ${aircraftId})`;
   return db
     .select({
-      id: notes.id,
+      key: notes.id,
       category: notes.category,
       title: sql<string>`${notes.data} ->> 'title'`,
       opening: sql<string>`substr(${notes.data} ->> 'body', 1, 200)`,

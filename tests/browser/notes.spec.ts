@@ -24,6 +24,7 @@ test('a picked file that is too large or is no image or PDF gets a clear message
   ]) {
     await chooseFiles(app, button, picked);
     await expect(app.error('attachmentUris')).toContainText(message);
+    await expect(app.error('attachmentUris')).toBeInViewport();
   }
   await app.picture('note-editor');
   await expect(app.field('title')).toHaveValue('Borescope findings');
@@ -50,7 +51,7 @@ test('a note keeps its photo, PDF and link, and is found by category and aircraf
   await chooseFiles(app, 'Take photo', await cameraPhoto(page, 8192, 6144));
   await page.getByLabel('Adding the file').or(app.button('Open attachment 2')).first().waitFor();
   await app.tap('Save');
-  await expect(app.rows().first()).toContainText('2 attachments');
+  await expect(app.rows().filter({ hasText: 'Axle nut' })).toContainText('2 attachments');
 
   await page.reload();
   await expect(app.rows()).toHaveCount(2);

@@ -41,7 +41,7 @@ export default function NotesScreen(): ReactNode {
           ))}
         </ChipRow>
       )}
-      <NoteList key={chosen?.key} categories={chosen?.spellings} onNew={add} />
+      <NoteList categories={chosen?.spellings} onNew={add} />
     </Screen>
   );
 }
