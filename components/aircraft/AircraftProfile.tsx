@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
+import { AircraftNotes } from '@/components/notes/AircraftNotes';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -58,6 +59,7 @@ export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
         onSelect={setTab}
       />
       {tab === 'history' && <AircraftHistory aircraft={aircraft} />}
+      {tab === 'notes' && <AircraftNotes aircraftId={id} />}
     </Screen>
   );
 }

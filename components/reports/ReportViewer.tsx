@@ -1,9 +1,9 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { CoveredContext } from '@/components/ui/Coverable';
 import { Line } from '@/components/ui/Line';
 import { Page, Screen } from '@/components/ui/Screen';
-import { CoveredContext } from '@/components/ui/Sheet';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import { announceFailure } from '@/components/ui/toasts';
 import { makeReportPdf, type ReportPdf } from '@/lib/device/reportPdf';
