@@ -40,12 +40,12 @@ export function recordUnlock(): Promise<void> {
 }
 
 /** Runs the first save of a scanned task and counts it, unless the free saves are used up. A failed save is free. */
-export function withinScanLimit(save: () => Promise<unknown>): Promise<'saved' | 'blocked'> {
+export function withinScanLimit<Saved>(save: () => Promise<Saved>): Promise<Saved | 'blocked'> {
   return inTurn(async (current) => {
     if (!current.scanUnlocked && freeSavesLeft(current) === 0) return 'blocked';
-    await save();
+    const saved = await save();
     // The task is committed, so a failure to count it must not read as a failure to save it.
     await write({ ...current, scanSavesUsed: current.scanSavesUsed + 1 }).catch(() => undefined);
-    return 'saved';
+    return saved;
   });
 }

@@ -1,10 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { NativeModules } from 'react-native';
 import type { RecognisedPage, RecognitionOptions } from '@/lib/scan/types';
 import { untilAborted } from '@/lib/scan/untilAborted';
-
-/** False in a build without ML Kit's native code, such as Expo Go. */
-export const canRecogniseText = (): boolean => Boolean(NativeModules.TextRecognition);
 
 /** Reads each image on the device. Rejects as soon as `signal` aborts. */
 export async function recogniseText(

@@ -10,8 +10,6 @@ const FILES = '/ocr';
 const MAX_WORKERS = 2;
 const SLICE_MS = 30;
 
-export const canRecogniseText = (): boolean => true;
-
 async function runInSlices<Result>(work: Stepwise<Result>, signal: AbortSignal): Promise<Result> {
   for (let pauseAt = 0; ;) {
     if (performance.now() > pauseAt) {

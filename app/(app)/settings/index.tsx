@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LockSetting } from '@/components/lock/LockSetting';
 import { ReminderNotice } from '@/components/records/ReminderNotice';
 import { BackupSettings } from '@/components/backup/BackupSettings';
+import { UnlockRows } from '@/components/scan/UnlockRows';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { Row } from '@/components/ui/Row';
@@ -29,6 +30,8 @@ export default function SettingsScreen(): ReactNode {
         <SyncSection />
 
         <BackupSettings />
+
+        <UnlockRows />
 
         <SectionLabel>{t('settings.about')}</SectionLabel>
         <Row

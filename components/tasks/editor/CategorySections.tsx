@@ -79,7 +79,7 @@ type Section = keyof typeof FIELDS;
 export function CategorySections(): ReactNode {
   const { t } = useTranslation();
   const needed = useTaskValue(({ category, taskType }) => [
-    category.toLowerCase(),
+    ...(category ? [category.toLowerCase()] : []),
     ...(category === 'Component' || taskType === 'component change' ? ['parts'] : []),
   ]) as Section[];
   const sections = [...new Set<Section>([...needed, 'parts', 'line', 'base', 'component'])];

@@ -2,6 +2,7 @@ import { memo, useCallback, useDeferredValue, useRef, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
+import { useLimitedSave } from '@/components/scan/useLimitedSave';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Task } from '@/lib/domain/records';
@@ -30,8 +31,8 @@ export interface TaskFormProps {
   children?: ReactNode;
   saveLabel?: string;
   offersAnother?: boolean;
-  /** Wraps the save. Resolving with undefined leaves the form open and as it is. */
-  aroundSave?: (save: () => Promise<Task>, change: TaskChange) => Promise<Task | undefined>;
+  /** Leaves out the status and Sign off. */
+  draftOnly?: boolean;
   onSaved: (task: Task, kind: SaveKind) => void;
   backTo?: string;
 }
@@ -66,7 +67,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
     children,
     saveLabel,
     offersAnother,
-    aroundSave,
+    draftOnly,
     onSaved,
     backTo,
   } = props;
@@ -84,6 +85,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
   const editor = useRecordForm(initial, read);
   const { whileSaving, problem } = useKeptForm(editor.form, formKey, !bookedShifts);
   const [saveTask] = useSaveTaskMutation({ selectFromResult: () => ({}) });
+  const limitedSave = useLimitedSave();
   // The first screenful is drawn at once, and what lies under it a moment later.
   const whole = useDeferredValue(true, false);
 
@@ -93,7 +95,9 @@ export function TaskForm(props: TaskFormProps): ReactNode {
       signing.current = kind === 'signOff';
       const change = read(values);
       const save = (): Promise<Task> => whileSaving(() => saveTask({ change, formKey }).unwrap());
-      const task = await (aroundSave ? aroundSave(save, change) : save());
+      // Here and not on the scan screen, since a scan left unsaved is resumed as a new task.
+      const isNewScan = values.source === 'scan' && !bookedShifts;
+      const task = await (isNewScan ? limitedSave(save) : save());
       if (!task) return;
       saved.current = true;
       onSaved(task, kind);
@@ -121,7 +125,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
       {children}
       <FirstFields note={note} />
       {whole && <LaterFields />}
-      {whole && <SigningFields onSignOff={() => submit('signOff')} />}
+      {whole && !draftOnly && <SigningFields onSignOff={() => submit('signOff')} />}
     </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 const used = (scanSavesUsed) => AsyncStorage.setItem('entitlement', JSON.stringify({ scanSavesUsed }));
-const save = jest.fn(async () => {});
+const save = jest.fn(async () => 'saved');
 
 beforeEach(async () => {
   save.mockClear();
