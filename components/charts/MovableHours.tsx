@@ -14,7 +14,7 @@ import {
   type ChartWindow,
 } from '@/lib/domain/chartWindow';
 import { space } from '@/lib/theme';
-import { HoursBars, SCALE_WIDTH } from './HoursBars';
+import { HoursBars } from './HoursBars';
 import { HoursSummary } from './HoursSummary';
 import { createWindowGestures } from './windowGestures';
 
@@ -50,7 +50,7 @@ export function MovableHours({
     setViewed(name);
     setView(latestWindow(buckets.length, fixedCount));
   }
-  const [{ gesture, show, setFrame, setWidth, wasDragged }] = useState(() =>
+  const [{ gesture, show, setFrame, onLayout, wasDragged }] = useState(() =>
     createWindowGestures(view, zoomable, setView),
   );
   useLayoutEffect(() => show(view), [show, view]);
@@ -60,11 +60,7 @@ export function MovableHours({
     <>
       <HoursSummary unit={unit} buckets={visible} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          ref={setFrame}
-          collapsable={false}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - SCALE_WIDTH)}
-        >
+        <View ref={setFrame} collapsable={false} onLayout={onLayout}>
           <HoursBars
             unit={unit}
             buckets={visible}
