@@ -1,70 +1,83 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import type { Bucket, HoursSeries } from '@/lib/domain/buckets';
-import { FEWEST_BUCKETS } from '@/lib/domain/chartWindow';
-import { radius, space, themed, useColors } from '@/lib/theme';
-import { describeBucket, describeSeries, tickLabel } from './chartWords';
+import { FEWEST_BUCKETS, inWindow, latestWindow, withMargins } from '@/lib/domain/chartWindow';
+import { radius, themed, useColors } from '@/lib/theme';
+import { Dates, FITTED, Scale, SCALE_WIDTH, topOfScale } from './axes';
+import { describeBucket, describeSeries } from './chartWords';
 import { usePlots } from './lazyPlots';
+import type { WindowState } from './windowStore';
 
-/** The scale's column, at the end of the chart. */
-export const SCALE_WIDTH = 36;
+/** For the figure above the highest bar. */
 const HEADROOM = 20;
 const THICKEST_BAR = 28;
-const TICKS = 5;
-const ROUND_TOPS = [1, 2, 3, 4, 5, 6, 8, 10];
-// The chart's own text has a fixed room. The summary above it grows freely.
-const FITTED = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
 
-/** The round figure at or above the highest bar. */
-function topOfScale(highest: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, highest)));
-  return (ROUND_TOPS.find((top) => top * magnitude >= highest) ?? 10) * magnitude;
-}
-
-interface HoursBarsProps extends HoursSeries {
+interface HoursBarsProps extends HoursSeries, Partial<WindowState> {
   height: number;
   /** Makes each bar a button. For a handful of bars only. */
   onPressBucket?: (bucket: Bucket) => void;
 }
 
 /** Hours over time. The scale and the dates hold the chart's place until the bars can be drawn. */
-export function HoursBars({ unit, buckets, height, onPressBucket }: HoursBarsProps): ReactNode {
+export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: HoursBarsProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const color = useColors().blue.solid;
   const plots = usePlots();
   const [width, setWidth] = useState(0);
-  const values = useMemo(() => buckets.map(({ hours }) => hours), [buckets]);
-  const top = topOfScale(Math.max(0, ...values));
-  const slot = width / buckets.length;
-  const few = buckets.length <= FEWEST_BUCKETS;
-  const tickCount = few ? buckets.length : TICKS;
+  const whole = useMemo(() => latestWindow(buckets.length), [buckets.length]);
+  const { view = whole, drawn = whole } = window;
+
+  const { values, top, description } = useMemo(() => {
+    const shown = inWindow(buckets, drawn);
+    return {
+      values: inWindow(buckets, withMargins(drawn)).map(({ hours }) => hours),
+      top: topOfScale(Math.max(0, ...shown.map(({ hours }) => hours))),
+      description: describeSeries({ unit, buckets: shown }),
+    };
+  }, [unit, buckets, drawn]);
+
+  const visible = inWindow(buckets, view);
+  const [slot, drawnSlot] = [width / view.count, width / drawn.count];
+  const stretched = {
+    transform: [{ translateX: (withMargins(drawn).start - view.start) * slot }, { scaleX: slot / drawnSlot }],
+  };
 
   return (
     <View
       accessible={!onPressBucket}
       role={onPressBucket ? 'group' : 'img'}
-      aria-label={onPressBucket ? undefined : describeSeries({ unit, buckets })}
+      aria-label={onPressBucket ? undefined : description}
       testID="hours-bars"
       style={styles.chart}
     >
-      <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ height }}>
+      <View
+        aria-hidden
+        testID="hours-plot"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height }}
+      >
         <Scale top={top} />
-        {plots && width > 0 && buckets.length > 0 && (
-          <plots.Bars
-            values={values}
-            top={top}
-            width={width}
-            height={height}
-            thickness={Math.min(THICKEST_BAR, slot * 0.7)}
-            color={colors.blue.solid}
-          />
+        {plots && width > 0 && values.length > 0 && (
+          <View style={styles.viewport}>
+            <View style={[styles.bars, stretched]}>
+              <plots.Bars
+                values={values}
+                top={top}
+                width={values.length * drawnSlot}
+                height={height}
+                thickness={Math.min(THICKEST_BAR, drawnSlot * 0.7)}
+                color={color}
+              />
+            </View>
+          </View>
         )}
-        {few &&
-          values.map((hours, index) => (
+        {view === drawn &&
+          view.count <= FEWEST_BUCKETS &&
+          visible.map(({ from, hours }, index) => (
             <Txt
-              key={index}
+              key={from}
               {...FITTED}
               numberOfLines={1}
               style={[styles.value, { left: index * slot, width: slot, bottom: (hours / top) * height + 2 }]}
@@ -73,24 +86,13 @@ export function HoursBars({ unit, buckets, height, onPressBucket }: HoursBarsPro
             </Txt>
           ))}
       </View>
-      <View aria-hidden style={styles.ticks}>
-        {Array.from({ length: tickCount }, (_, tick) => {
-          const share = (tick + 0.5) / tickCount;
-          const index = Math.floor(share * buckets.length);
-          const bucket = buckets[index];
-          const ontoItsBar = { transform: [{ translateX: (index + 0.5) * slot - share * width }] };
-          return (
-            <Txt key={tick} {...FITTED} tone="muted" numberOfLines={2} style={[styles.tick, ontoItsBar]}>
-              {bucket && tickLabel(unit, bucket)}
-            </Txt>
-          );
-        })}
-      </View>
+      <Dates unit={unit} buckets={visible} width={width} />
       {onPressBucket && (
         <View style={styles.targets}>
-          {buckets.map((bucket) => (
+          {visible.map((bucket, place) => (
+            // Keyed by place, so that the view under a dragging finger stays mounted.
             <Touchable
-              key={bucket.from}
+              key={place}
               aria-label={describeBucket(unit, bucket)}
               onPress={() => onPressBucket(bucket)}
               style={styles.target}
@@ -104,30 +106,12 @@ export function HoursBars({ unit, buckets, height, onPressBucket }: HoursBarsPro
   );
 }
 
-const Scale = memo(function Scale({ top }: { top: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.scale}>
-      {[top, top / 2, 0].map((hours, line) => (
-        <View key={line} style={styles.rule}>
-          <Txt {...FITTED} tone="muted" style={styles.mark}>
-            {hours < 10_000 ? hours : `${hours / 1_000}k`}
-          </Txt>
-        </View>
-      ))}
-    </View>
-  );
-});
-
 const useStyles = themed((colors) =>
   StyleSheet.create({
     chart: { paddingTop: HEADROOM, paddingRight: SCALE_WIDTH, userSelect: 'none' },
-    scale: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
-    rule: { height: 1, backgroundColor: colors.divider },
-    mark: { position: 'absolute', left: '100%', top: -8, width: SCALE_WIDTH + space.md, paddingLeft: 6 },
-    value: { position: 'absolute', textAlign: 'center' },
-    ticks: { flexDirection: 'row', minHeight: 36, paddingTop: space.xs },
-    tick: { flex: 1, textAlign: 'center' },
+    viewport: { flex: 1, overflow: 'hidden' },
+    bars: { position: 'absolute', left: 0, transformOrigin: 'left' },
+    value: { position: 'absolute', textAlign: 'center', pointerEvents: 'none' },
     targets: { position: 'absolute', top: 0, bottom: 0, left: 0, right: SCALE_WIDTH, flexDirection: 'row' },
     target: { flex: 1 },
     pressed: { flex: 1, borderRadius: radius.field, backgroundColor: colors.outline, opacity: 0.3 },

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import type { Bucket, HoursSeries } from '@/lib/domain/buckets';
 import {
-  FEWEST_BUCKETS,
+  inWindow,
   latestWindow,
   panWindow,
   showsLatest,
@@ -14,19 +14,13 @@ import {
   type ChartWindow,
 } from '@/lib/domain/chartWindow';
 import { space } from '@/lib/theme';
+import { SCALE_WIDTH } from './axes';
 import { HoursBars } from './HoursBars';
 import { HoursSummary } from './HoursSummary';
 import { createWindowGestures } from './windowGestures';
+import { createWindowStore, type WindowState, type WindowStore } from './windowStore';
 
 const HEIGHT = 140;
-
-interface MovableHoursProps extends HoursSeries {
-  /** Another name is another series, which starts unzoomed. */
-  name?: string;
-  /** Shows this many buckets at a time, with no zoom. */
-  fixedCount?: number;
-  onPressBucket?: (bucket: Bucket) => void;
-}
 
 const STEPS = {
   earlier: { icon: 'chevron-back', from: (view) => panWindow(view, -view.count) },
@@ -35,63 +29,85 @@ const STEPS = {
   later: { icon: 'chevron-forward', from: (view) => panWindow(view, view.count) },
 } satisfies Record<string, { icon: IconName; from: (view: ChartWindow) => ChartWindow }>;
 
-/** Hours over time, moved by pinch, drag or buttons. */
-export function MovableHours({
-  name,
-  unit,
-  buckets,
-  fixedCount,
-  onPressBucket,
-}: MovableHoursProps): ReactNode {
+interface MovableHoursProps extends HoursSeries {
+  /** Shows this many buckets at a time, with no zoom. */
+  fixedCount?: number;
+  onPressBucket?: (bucket: Bucket) => void;
+}
+
+/** Hours over time, moved by pinch, drag or buttons. It starts afresh when the number of buckets changes. */
+export function MovableHours({ unit, buckets, fixedCount, onPressBucket }: MovableHoursProps): ReactNode {
   const zoomable = fixedCount === undefined;
-  const [view, setView] = useState(() => latestWindow(buckets.length, fixedCount));
-  const [viewed, setViewed] = useState(name);
-  if (view.total !== buckets.length || viewed !== name) {
-    setViewed(name);
-    setView(latestWindow(buckets.length, fixedCount));
-  }
-  const [{ gesture, show, setFrame, onLayout, wasDragged }] = useState(() =>
-    createWindowGestures(view, zoomable, setView),
+  const total = buckets.length;
+  const [frame, setFrame] = useState<View | null>(null);
+  const [width, setWidth] = useState(1);
+  const store = useMemo(() => createWindowStore(latestWindow(total, fixedCount)), [total, fixedCount]);
+  const { gesture, wasDragged } = useMemo(
+    () => createWindowGestures(store, { frame, width, zoomable }),
+    [store, frame, width, zoomable],
   );
-  useLayoutEffect(() => show(view), [show, view]);
-  const visible = useMemo(() => buckets.slice(view.start, view.start + view.count), [buckets, view]);
+  const press = onPressBucket && ((bucket: Bucket) => wasDragged() || onPressBucket(bucket));
 
   return (
     <>
-      <HoursSummary unit={unit} buckets={visible} />
+      <Following store={store}>
+        {({ view }) => <HoursSummary unit={unit} buckets={inWindow(buckets, view)} />}
+      </Following>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View ref={setFrame} collapsable={false} onLayout={onLayout}>
-          <HoursBars
-            unit={unit}
-            buckets={visible}
-            height={HEIGHT}
-            onPressBucket={onPressBucket && ((bucket) => wasDragged() || onPressBucket(bucket))}
-          />
+        <View collapsable={false}>
+          <View
+            ref={setFrame}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - SCALE_WIDTH)}
+          >
+            <Following store={store}>
+              {(state) => (
+                <HoursBars {...state} unit={unit} buckets={buckets} height={HEIGHT} onPressBucket={press} />
+              )}
+            </Following>
+          </View>
         </View>
       </GestureDetector>
       <View style={styles.steps}>
-        <Step name="earlier" enabled={view.start > 0} move={setView} />
-        {zoomable && <Step name="zoomOut" enabled={view.count < view.total} move={setView} />}
-        {zoomable && <Step name="zoomIn" enabled={view.count > FEWEST_BUCKETS} move={setView} />}
-        <Step name="later" enabled={!showsLatest(view)} move={setView} />
+        <Step name="earlier" store={store} />
+        {zoomable && <Step name="zoomOut" store={store} />}
+        {zoomable && <Step name="zoomIn" store={store} />}
+        <Step name="later" store={store} />
       </View>
     </>
   );
 }
 
-interface StepProps {
-  name: keyof typeof STEPS;
-  enabled: boolean;
-  move: (step: (view: ChartWindow) => ChartWindow) => void;
+interface FollowingProps {
+  store: WindowStore;
+  children: (state: WindowState) => ReactNode;
 }
 
-const Step = memo(function Step({ name, enabled, move }: StepProps): ReactNode {
+function Following({ store, children }: FollowingProps): ReactNode {
+  return children(useSyncExternalStore(store.watch, store.read));
+}
+
+interface StepProps {
+  name: keyof typeof STEPS;
+  store: WindowStore;
+}
+
+function Step({ name, store }: StepProps): ReactNode {
   const { t } = useTranslation();
   const { icon, from } = STEPS[name];
+  const atItsLimit = useSyncExternalStore(store.watch, () => {
+    const { drawn } = store.read();
+    const next = from(drawn);
+    return next.start === drawn.start && next.count === drawn.count;
+  });
   return (
-    <IconButton icon={icon} label={t(`charts.${name}`)} disabled={!enabled} onPress={() => move(from)} />
+    <IconButton
+      icon={icon}
+      label={t(`charts.${name}`)}
+      disabled={atItsLimit}
+      onPress={() => store.settle(from(store.read().view))}
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', justifyContent: 'space-between', marginVertical: -space.sm },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart, PieChart, type lineDataItem } from 'react-native-gifted-charts';
 
@@ -18,11 +18,18 @@ const ORIGIN = [{ value: 0 }];
 const SHORTEST_BAR = 2;
 
 /**
- * Evenly spaced bars. The library's BarChart mounts several views for each bar, which is too slow under a
- * pinch, so these are one thick line that runs up and down each bar and crosses over below the clipped floor.
+ * Evenly spaced bars. The library's BarChart mounts several views for each bar, which is too slow for
+ * 180 of them, so these are one thick line that runs up and down each bar and crosses over below the clipped floor.
  * It is the second series, because each point of the first gets a label view.
  */
-export function Bars({ values, top, width, height, thickness, color }: BarsProps): ReactNode {
+export const Bars = memo(function Bars({
+  values,
+  top,
+  width,
+  height,
+  thickness,
+  color,
+}: BarsProps): ReactNode {
   const cellar = thickness + 2;
   const path = useMemo(() => {
     const slot = width / values.length;
@@ -63,7 +70,7 @@ export function Bars({ values, top, width, height, thickness, color }: BarsProps
       />
     </View>
   );
-}
+});
 
 export interface RingProps {
   slices: { value: number; color: string }[];

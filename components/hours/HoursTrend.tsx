@@ -16,8 +16,7 @@ import { useTrendQuery } from '@/store/api/analyticsApi';
 export function HoursTrend(): ReactNode {
   const { t } = useTranslation();
   const [range, setRange] = useState<TrendRange>('month');
-  const { data: trend, error, refetch } = useTrendQuery({ range, today: useToday() });
-  const { unit, buckets } = trend ?? NO_HOURS;
+  const { data: trend = NO_HOURS, error, refetch } = useTrendQuery({ range, today: useToday() });
   return (
     <View style={styles.trend}>
       <Line role="radiogroup" aria-label={t('hours.range')}>
@@ -36,7 +35,7 @@ export function HoursTrend(): ReactNode {
         <ErrorState error={error} onRetry={refetch} />
       ) : (
         <Card>
-          <MovableHours name={trend?.range} unit={unit} buckets={buckets} />
+          <MovableHours {...trend} />
         </Card>
       )}
       <PlotsFailure />

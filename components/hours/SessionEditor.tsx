@@ -37,12 +37,7 @@ export function SessionEditor({ title, session, task }: SessionEditorProps): Rea
       {task && <Notice icon="clipboard" message={t('hours.bookedTo', { description: task.description })} />}
       <Card>
         <DateField name="date" label={t('common.date')} />
-        <TextField
-          name="hours"
-          label={t('hours.hours')}
-          hint={t('hours.hoursHint')}
-          inputMode="decimal"
-        />
+        <TextField name="hours" label={t('hours.hours')} hint={t('hours.hoursHint')} inputMode="decimal" />
         {!task && (
           <AircraftField
             name="aircraftId"

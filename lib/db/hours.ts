@@ -37,19 +37,15 @@ export async function hoursByDay(
   return rows.map(([day, hours]) => ({ day, hours }));
 }
 
-export interface Trend extends HoursSeries {
-  range: TrendRange;
-}
-
 export async function hoursTrend(
   db: Db,
   { range, today }: { range: TrendRange; today: string },
-): Promise<Trend> {
+): Promise<HoursSeries> {
   if (range === 'all') {
     const worked = await hoursByDay(db, { monthly: true });
     const plan = planAll(worked, today);
-    return { range, ...fillBuckets(plan.unit, plan, worked) };
+    return fillBuckets(plan.unit, plan, worked);
   }
   const { unit, ...span } = planRange(range, today);
-  return { range, ...fillBuckets(unit, span, await hoursByDay(db, { ...span, monthly: unit === 'month' })) };
+  return fillBuckets(unit, span, await hoursByDay(db, { ...span, monthly: unit === 'month' }));
 }

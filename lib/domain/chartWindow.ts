@@ -28,3 +28,16 @@ export function zoomWindow(view: ChartWindow, scale: number, grabbed: number, he
 }
 
 export const showsLatest = ({ start, count, total }: ChartWindow): boolean => start + count === total;
+
+/** The buckets that are drawn for a window: its own, and enough on each side to drag or zoom into. */
+export function withMargins({ start, count, total }: ChartWindow): ChartWindow {
+  const margin = Math.ceil(count * 1.5);
+  const first = Math.max(0, start - margin);
+  return { start: first, count: Math.min(total, start + count + margin) - first, total };
+}
+
+export const covers = (outer: ChartWindow, inner: ChartWindow): boolean =>
+  outer.start <= inner.start && inner.start + inner.count <= outer.start + outer.count;
+
+export const inWindow = <Item>(items: readonly Item[], { start, count }: ChartWindow): Item[] =>
+  items.slice(start, start + count);
