@@ -13,6 +13,7 @@ import { joinPresent } from '@/lib/domain/text';
 import { space } from '@/lib/theme';
 import { AircraftHistory } from './AircraftHistory';
 import { AircraftIdentity } from './AircraftIdentity';
+import { AircraftAnalytics } from './analytics/AircraftAnalytics';
 
 const TABS = ['history', 'analytics', 'notes'] as const;
 
@@ -59,6 +60,7 @@ export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
         onSelect={setTab}
       />
       {tab === 'history' && <AircraftHistory aircraft={aircraft} />}
+      {tab === 'analytics' && <AircraftAnalytics registration={aircraft.registration} />}
       {tab === 'notes' && <AircraftNotes aircraftId={id} />}
     </Screen>
   );
