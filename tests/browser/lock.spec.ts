@@ -71,6 +71,17 @@ test('acceptance check 9: three minutes in the background lock the app, and a fa
     await expect(lockScreen).toBeHidden();
   });
 
+  await test.step('a form within a sheet is kept too', async () => {
+    await page.goto('/tasks/new');
+    await app.tap('Unlock');
+    await app.field('aircraftId').tap();
+    await app.tap('New aircraft');
+    await app.fill({ registration: 'G-KEEP' });
+    await leaveFor(page, 3);
+    await app.tap('Unlock');
+    await expect(app.field('registration')).toHaveValue('G-KEEP');
+  });
+
   await test.step('a link locks at launch, and a deleted passkey locks nobody out', async () => {
     await authenticator.forget();
     await page.goto('/settings');

@@ -83,4 +83,11 @@ test('a note keeps its photo, PDF and link, and is found by category and aircraf
   await expect(app.rows()).toHaveText([/Stores hours/]);
   await app.tap('Undo');
   await expect(app.rows()).toHaveText([/Axle nut/]);
+
+  await page.goto('/aircraft/plane');
+  await app.tab('Notes');
+  await expect(app.rows()).toHaveText([/Axle nut/]);
+  await app.picture('aircraft-notes');
+  await app.tap('New note');
+  await expect(app.field('aircraftId')).toContainText('G-ABCD');
 });
