@@ -19,7 +19,6 @@ import { pickImages, pickPdfs, recoverImages } from '@/lib/device/pickFiles';
 import { MAX_MEDIA_BYTES, mediaIdOf } from '@/lib/domain/media';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
