@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { RecordEditor } from '@/components/forms/RecordEditor';
@@ -18,13 +18,18 @@ interface AircraftEditorProps {
   aircraft?: Aircraft;
 }
 
-const openExisting = (id: string): void => router.replace(`/aircraft/${id}`);
-
 export function AircraftEditor({ aircraft }: AircraftEditorProps): ReactNode {
   const { t } = useTranslation();
   const [initial] = useState(() => aircraftValues(aircraft ?? { id: newId() }));
   const { data: fleet = [] } = useFleetQuery();
   const [saveAircraft] = useSaveAircraftMutation();
+
+  const settledRef = useRef(false);
+
+  function openExisting(id: string): void {
+    settledRef.current = true;
+    router.replace(`/aircraft/${id}`);
+  }
 
   /** GABCD beside G-ABCD is allowed, but nearly always a slip. The same spelling is refused by the write path. */
   async function save(edit: Edit<'aircraft'>): Promise<unknown> {
@@ -54,6 +59,7 @@ export function AircraftEditor({ aircraft }: AircraftEditorProps): ReactNode {
       initial={initial}
       read={readAircraft}
       save={save}
+      settledRef={settledRef}
     >
       <Card>
         <AircraftIdentityFields onUseExisting={openExisting} />

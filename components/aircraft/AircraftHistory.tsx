@@ -45,7 +45,7 @@ export function AircraftHistory({
         <CategoryChips filter={filter} onChange={setFilter} />
       </ChipRow>
       <TaskList
-        listing={{ grouping: 'date', filter: { ...filter, registration } }}
+        listing={{ grouping: 'aircraft', filter: { ...filter, registration } }}
         empty={
           <EmptyState
             icon="clipboard"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
-import { space } from '@/lib/theme';
+import { space, textSize } from '@/lib/theme';
 import { useFormScope } from './FormScope';
 
 export interface FieldProps {
@@ -53,6 +53,6 @@ export function FieldPair({ children }: FieldPairProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140) },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

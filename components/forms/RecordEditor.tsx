@@ -18,6 +18,8 @@ interface RecordEditorProps<Values extends FieldValues, Edit> extends Omit<Scree
   read: (values: Values) => Edit;
   /** Resolves after the commit. Resolve with false to stay on the form without a message. */
   save: (edit: Edit) => Promise<unknown>;
+  /** Set it before navigating when the user has already chosen to leave, so that they are not asked again. */
+  settledRef?: RefObject<boolean>;
 }
 
 /** A whole editor: fields, Save, errors at their fields, and a question before changes are left behind. */
@@ -25,18 +27,20 @@ export function RecordEditor<Values extends FieldValues, Edit>({
   initial,
   read,
   save,
+  settledRef,
   children,
   ...screen
 }: RecordEditorProps<Values, Edit>): ReactNode {
   const { t } = useTranslation();
   const editor = useRecordForm(initial, read);
   /** Saved or discarded. */
-  const settled = useRef(false);
+  const ownRef = useRef(false);
+  const doneRef = settledRef ?? ownRef;
 
   const saveAndLeave = (): void =>
     void editor.submit(async (values) => {
-      if (settled.current || (await save(read(values))) === false) return;
-      settled.current = true;
+      if (doneRef.current || (await save(read(values))) === false) return;
+      doneRef.current = true;
       announce(t('common.saved'));
       goBack(screen.backTo);
     });
@@ -47,7 +51,7 @@ export function RecordEditor<Values extends FieldValues, Edit>({
       of={editor}
       buttons={<Button grow label={t('common.save')} onPress={saveAndLeave} />}
     >
-      <LeaveGuard settledRef={settled} />
+      <LeaveGuard settledRef={doneRef} />
       {children}
     </FormScreen>
   );

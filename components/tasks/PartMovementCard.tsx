@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { Line } from '@/components/ui/Line';
@@ -24,8 +25,10 @@ export function PartMovementCard({ task, registration, direction }: PartMovement
   return (
     <Card onPress={() => router.push(`/tasks/${task.id}`)} testID={`row-${task.id}`}>
       <Line>
-        <IconDisc {...LOOKS[direction]} />
-        <Txt variant="strong">{t(`tasks.part.${direction}`, { registration })}</Txt>
+        <IconDisc {...LOOKS[task.workDone ? 'both' : direction]} />
+        <Txt variant="strong" style={styles.title}>
+          {joinPresent([taskFieldText(task, 'workDone'), t(`tasks.part.${direction}`, { registration })])}
+        </Txt>
         <Pill label={t(`terms.status.${task.status}`)} hue={STATUS_HUES[task.status]} />
       </Line>
       <Txt numberOfLines={3}>{task.description}</Txt>
@@ -34,10 +37,13 @@ export function PartMovementCard({ task, registration, direction }: PartMovement
           formatMoment(task.startAt),
           number && t('tasks.part.number', { number }),
           task.componentPosition,
-          taskFieldText(task, 'workDone'),
           task.releaseCertificate,
         ])}
       </Txt>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: '40%' },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH } from '@/lib/theme';
+import { textSize, TOUCH } from '@/lib/theme';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -47,8 +47,8 @@ export function Facts({ children }: FactsProps): ReactNode {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  fact: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
-  wide: { width: '100%' },
+  fact: { flexGrow: 1, flexBasis: '46%', minWidth: textSize(120) },
+  wide: { flexBasis: '100%' },
   target: { minHeight: TOUCH },
   link: { textDecorationLine: 'underline' },
 });

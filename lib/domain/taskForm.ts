@@ -22,6 +22,8 @@ export interface TaskValues extends Record<TypedField, string>, TypedTimes {
   /** Null or blank while they follow the start and end. */
   manHours: string | null;
   shifts: ShiftValues[];
+  /** The shifts that the form opened with. Only a difference from them is written, so hours booked since stay. */
+  bookedShifts: ShiftValues[];
   photoUris: string[];
   scanImageUris: string[];
   source: Task['source'];
@@ -66,6 +68,7 @@ export function taskValues(task: Edit<'task'>, shifts: readonly WorkSession[] = 
     entered: { startAt, endAt, inspectedAt },
     manHours: null,
     shifts: shifts.map(shiftValues),
+    bookedShifts: shifts.map(shiftValues),
     photoUris: task.photoUris ?? [],
     scanImageUris: task.scanImageUris ?? [],
     source: task.source ?? 'manual',
@@ -133,8 +136,8 @@ function readShift(
   return shift;
 }
 
-/** `bookedShifts` are those that the form opened with: only a difference from them is written. */
-export function readTask(values: TaskValues, bookedShifts: readonly ShiftValues[] = []): TaskChange {
+export function readTask(values: TaskValues): TaskChange {
+  const { bookedShifts } = values;
   const reading = new FormReading();
   const isUntouched = (shift: ShiftValues): boolean =>
     bookedShifts.some(

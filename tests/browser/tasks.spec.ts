@@ -68,7 +68,10 @@ test('acceptance check 3: an end before the start blocks Save at the end field',
   await expect(app.rows()).toContainText('2.5 h');
 });
 
-test('acceptance check 4: Sign off makes a task read-only, and Reopen returns it to completed', async ({ app, page }) => {
+test('acceptance check 4: Sign off makes a task read-only, and Reopen returns it to completed', async ({
+  app,
+  page,
+}) => {
   await app.start({ aircraft, task: [aTask('a320', { id: 'wheel' })] }, '/tasks/wheel');
   await app.tap('Sign off');
   await expect(app.byId('value-status')).toHaveText('Signed');
@@ -88,7 +91,9 @@ test('acceptance check 4: Sign off makes a task read-only, and Reopen returns it
   await app.tap('Sign off');
   await expect(app.byId('value-status')).toHaveText('Signed');
   const latest = app.byId('history-signed').first();
-  await expect(latest).toContainText(/Test Engineer · UK.66.123456A · G-ABCD.*Was: No. 2 main wheel.*Now: No. 3 main wheel/);
+  await expect(latest).toContainText(
+    /Test Engineer · UK.66.123456A · G-ABCD.*Was: No. 2 main wheel.*Now: No. 3 main wheel/,
+  );
   await expect(app.byId('history-reopened')).toContainText('Wrong wheel position');
   await app.byId('history-signed').last().scrollIntoViewIfNeeded();
   await app.picture('task-history');
@@ -97,7 +102,13 @@ test('acceptance check 4: Sign off makes a task read-only, and Reopen returns it
 });
 
 test('an unsaved form outlives Back and a reload, and Log again claims nothing', async ({ app, page }) => {
-  const inspected = aTask('a320', { id: 'old', category: 'Base', inspectedBy: 'Second Inspector', serialOn: 'SN1', dataReference: 'AMM 32-41-11' });
+  const inspected = aTask('a320', {
+    id: 'old',
+    category: 'Base',
+    inspectedBy: 'Second Inspector',
+    serialOn: 'SN1',
+    dataReference: 'AMM 32-41-11',
+  });
   await app.start({ aircraft, task: [inspected] }, '/tasks/old');
   await app.tap('Log again');
   await expect(app.field('dataReference')).toHaveValue('AMM 32-41-11');
@@ -126,10 +137,16 @@ test('an unsaved form outlives Back and a reload, and Log again claims nothing',
 
 test('the list’s groups, filters and search show the plain sums of the records', async ({ app, page }) => {
   const records = sampleRecords({ seed: 7, tasks: 400, aircraft: 4, years: 1 });
-  const hoursOf = (task) => records.workSession.filter(({ taskId }) => taskId === task.id).reduce((sum, { hours }) => sum + hours, 0) || task.manHours;
-  const totals = (tasks) => `${tasks.length} tasks · ${Number(tasks.reduce((sum, task) => sum + hoursOf(task), 0).toFixed(2))} h`;
+  const hoursOf = (task) =>
+    records.workSession
+      .filter(({ taskId }) => taskId === task.id)
+      .reduce((sum, { hours }) => sum + hours, 0) || task.manHours;
+  const totals = (tasks) =>
+    `${tasks.length} tasks · ${Number(tasks.reduce((sum, task) => sum + hoursOf(task), 0).toFixed(2))} h`;
   await app.start(records, '/tasks');
-  await expect(app.byId('group-05').first()).toContainText(totals(records.task.filter((task) => task.ataChapter === '05')));
+  await expect(app.byId('group-05').first()).toContainText(
+    totals(records.task.filter((task) => task.ataChapter === '05')),
+  );
   await app.picture('task-list');
 
   await app.choose('aircraft');
@@ -139,7 +156,9 @@ test('the list’s groups, filters and search show the plain sums of the records
   await app.picture('task-filters');
   await app.tap('Done');
   const [{ id, registration }] = records.aircraft;
-  const wanted = records.task.filter((task) => task.aircraftId === id && task.category === 'Base' && task.status === 'signed');
+  const wanted = records.task.filter(
+    (task) => task.aircraftId === id && task.category === 'Base' && task.status === 'signed',
+  );
   const header = app.byId(`group-${registration}`);
   await expect(header.first()).toContainText(totals(wanted));
   await app.rows().first().hover();

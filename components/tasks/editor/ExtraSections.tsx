@@ -39,7 +39,7 @@ export function ExtraSections(): ReactNode {
           <TaskText
             half
             name="licenceCategory"
-            placeholder="B1.1"
+            hint={t('tasks.editor.categoryHint')}
             autoCapitalize="characters"
             autoCorrect={false}
           />

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Task } from '@/lib/domain/records';
 import { assertSignable } from '@/lib/domain/signing';
-import { readTask, type ShiftValues, type TaskChange, type TaskValues } from '@/lib/domain/taskForm';
+import { readTask, type TaskChange, type TaskValues } from '@/lib/domain/taskForm';
 import { useSaveTaskMutation } from '@/store/api/taskEditorApi';
 import { CategorySections } from './CategorySections';
 import { ExtraSections } from './ExtraSections';
@@ -21,8 +21,8 @@ export type SaveKind = 'save' | 'another' | 'signOff';
 export interface TaskFormProps {
   title: string;
   initial: TaskValues;
-  /** The shifts stored for this task; undefined for a task that is not stored yet. */
-  bookedShifts?: ShiftValues[];
+  /** The task is in the logbook already. */
+  isStored?: boolean;
   /** The key under which the form is kept while unsaved. */
   formKey: string;
   /** Says where the prefilled values came from. */
@@ -61,7 +61,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
   const {
     title,
     initial,
-    bookedShifts,
+    isStored,
     formKey,
     note,
     children,
@@ -74,16 +74,13 @@ export function TaskForm(props: TaskFormProps): ReactNode {
   const { t } = useTranslation();
   const signing = useRef(false);
   const saved = useRef(false);
-  const read = useCallback(
-    (values: TaskValues): TaskChange => {
-      const change = readTask(values, bookedShifts);
-      if (signing.current) assertSignable(change.task);
-      return { ...change, signOff: signing.current };
-    },
-    [bookedShifts],
-  );
+  const read = useCallback((values: TaskValues): TaskChange => {
+    const change = readTask(values);
+    if (signing.current) assertSignable(change.task);
+    return { ...change, signOff: signing.current };
+  }, []);
   const editor = useRecordForm(initial, read);
-  const { whileSaving, problem } = useKeptForm(editor.form, formKey, !bookedShifts);
+  const { whileSaving, problem } = useKeptForm(editor.form, formKey, !isStored);
   const [saveTask] = useSaveTaskMutation({ selectFromResult: () => ({}) });
   const limitedSave = useLimitedSave();
   // The first screenful is drawn at once, and what lies under it a moment later.

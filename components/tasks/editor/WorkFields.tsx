@@ -58,7 +58,7 @@ export function ActionFields(): ReactNode {
       <AtaSuggestion />
       <TaskText name="actionTaken" />
       <PickerField name="taskType" label={t('terms.taskField.taskType')} choices={types} />
-      <TaskText name="dataReference" placeholder="AMM 32-41-11" />
+      <TaskText name="dataReference" hint={t('tasks.editor.referenceHint')} />
       <FieldPair>
         <TaskText half name="dataRevision" autoCorrect={false} />
         <TaskText half name="ataSection" autoCorrect={false} />

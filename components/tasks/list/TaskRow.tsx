@@ -10,9 +10,15 @@ import { Txt } from '@/components/ui/Txt';
 import type { TaskSummary } from '@/lib/db/taskList';
 import { formatHours } from '@/lib/domain/numbers';
 import { joinPresent } from '@/lib/domain/text';
-import { formatDaySpan } from '@/lib/domain/time';
+import { formatDay, formatDaySpan } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { space, useColors } from '@/lib/theme';
+
+/** "14–16 Dec 2026" where the month allows, so that the line does not wrap. */
+const daysOf = ({ firstDay, lastDay }: TaskSummary): string =>
+  firstDay !== lastDay && firstDay.slice(0, 7) === lastDay.slice(0, 7)
+    ? `${firstDay.slice(8)}–${formatDay(lastDay)}`
+    : formatDaySpan(firstDay, lastDay);
 
 interface TaskRowProps {
   task: TaskSummary;
@@ -49,7 +55,7 @@ export const TaskRow = memo(function TaskRow({ task }: TaskRowProps): ReactNode 
           {joinPresent([
             t(`terms.category.${category}`),
             t('tasks.ata', { code: task.ata }),
-            formatDaySpan(task.firstDay, task.lastDay),
+            daysOf(task),
             formatHours(task.hours),
           ])}
         </Txt>

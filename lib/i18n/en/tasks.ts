@@ -63,6 +63,8 @@ export const tasks = {
       after: '{{field}} would run backwards: a later task has {{figure}}. Is {{reading}} right?',
       total: '{{field}} would run backwards: the aircraft’s total is {{figure}}. Is {{reading}} right?',
     },
+    referenceHint: 'Such as AMM 32-41-11',
+    categoryHint: 'Such as B1.1',
     certificateHint: 'Such as the tracking number of an EASA Form 1',
     filled: '{{count}} filled',
     unsavedNew: 'Unsaved task from {{time}}: {{description}}',

@@ -45,7 +45,8 @@ async function edit(device, { pick, below, uuid }) {
     task && ((tx) => saveTask(tx, { task: { id: task.id, actionTaken: words }, shifts: [shift] })),
     task && ((tx) => signOffTask(tx, task.id)),
     task && ((tx) => (task.status === 'signed' ? reopenTask(tx, task) : signOffTask(tx, task.id))),
-    task && ((tx) => (task.deleted ? restoreRecord(tx, { entity: 'task', id: task.id }) : deleteTask(tx, task.id))),
+    task &&
+      ((tx) => (task.deleted ? restoreRecord(tx, { entity: 'task', id: task.id }) : deleteTask(tx, task.id))),
     dispute && ((tx) => restoreSignedVersion(tx, dispute.signOffId)),
     dispute && ((tx) => keepCurrentVersion(tx, dispute.taskId)),
     lost && ((tx) => restoreLostEdit(tx, lost.seq)),
@@ -63,7 +64,9 @@ async function snapshot(device) {
 
 async function assertSettled(devices, account, newestStamps) {
   const records = await snapshot(devices[0]);
-  const all = ENTITIES.flatMap((entity) => records[entity].map((record) => [`${entity}/${record.id}`, record]));
+  const all = ENTITIES.flatMap((entity) =>
+    records[entity].map((record) => [`${entity}/${record.id}`, record]),
+  );
   const onServer = [...account.records].map(([key, { change }]) => [key, change.payload]);
   assert.deepEqual(new Map(all), new Map(onServer));
   for (const [key, stamp] of newestStamps) assert.equal(new Map(all).get(key)?.updatedAt, stamp, key);
@@ -109,7 +112,8 @@ export async function simulate(seed) {
     const queued = await device.connection.rows(`select entity, id, updated_at from sync_queue`, []);
     for (const [entity, id, millis] of queued) {
       const [key, stamp] = [`${entity}/${id}`, new Date(Number(millis)).toISOString()];
-      if (entity !== 'profile' && millis > 0 && stamp > (newestStamps.get(key) ?? '')) newestStamps.set(key, stamp);
+      if (entity !== 'profile' && millis > 0 && stamp > (newestStamps.get(key) ?? ''))
+        newestStamps.set(key, stamp);
     }
   }
 
@@ -169,7 +173,9 @@ export async function simulate(seed) {
 export async function simulateMany(first, count) {
   const total = {};
   for (let seed = first; seed < first + count; seed += 1) {
-    const tally = await simulate(seed).catch((cause) => Promise.reject(new Error(`Seed ${seed} failed`, { cause })));
+    const tally = await simulate(seed).catch((cause) =>
+      Promise.reject(new Error(`Seed ${seed} failed`, { cause })),
+    );
     for (const [name, value] of Object.entries(tally)) total[name] = (total[name] ?? 0) + value;
   }
   return total;

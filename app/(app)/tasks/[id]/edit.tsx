@@ -39,7 +39,7 @@ function StoredTaskEditor({ details, resumeKey }: StoredTaskEditorProps): ReactN
       title={t('tasks.edit')}
       backTo={view}
       initial={values}
-      bookedShifts={values.shifts}
+      isStored
       resumeKey={resumeKey}
       offersUnsaved={(form) => form.values.id === task.id}
     />

@@ -1,0 +1,81 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { getTableColumns, getTableName, isTable } from 'drizzle-orm';
+import { listAircraft } from '@/lib/db/aircraft';
+import * as tables from '@/lib/db/tables';
+import { aTask, openLogbook } from '@/tests/support/logbook';
+
+const folder = mkdtempSync(path.join(tmpdir(), 'logbook-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test('the tables that queries use are those that the migrations make', async () => {
+  const logbook = openLogbook();
+  await logbook.read(listAircraft);
+  const made = await logbook.connection.rows(
+    "select t.name, c.name from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'",
+    [],
+  );
+  const declared = Object.values(tables)
+    .filter(isTable)
+    .flatMap((table) => Object.values(getTableColumns(table)).map(({ name }) => [getTableName(table), name]));
+  expect(declared.map(String).sort()).toEqual(made.map(String).sort());
+});
+
+test('a stamp rises even when the clock goes back, and the record is queued once', async () => {
+  let now = Date.parse('2027-01-06T12:00:00Z');
+  const logbook = openLogbook({ now: () => now });
+  await logbook.save('aircraft', { id: 'a', registration: 'G-ABCD', fromNewerApp: 1 });
+  now -= 60_000;
+  expect(await logbook.save('aircraft', { id: 'a', model: 'A320' })).toMatchObject({
+    updatedAt: '2027-01-06T12:00:00.001Z',
+    createdAt: '2027-01-06T12:00:00.000Z',
+    fromNewerApp: 1,
+  });
+  expect(await logbook.read((db) => db.select().from(tables.syncQueue))).toMatchObject([
+    { id: 'a', updatedAt: now + 60_001 },
+  ]);
+});
+
+test('writes at the same time take turns, and a failed one leaves nothing', async () => {
+  const logbook = openLogbook();
+  const add = (...registrations) =>
+    logbook.write(async (tx) => {
+      for (const registration of registrations) await tx.save('aircraft', { id: tx.newId(), registration });
+    });
+  const outcomes = await Promise.allSettled([add('G-AAAA'), add('G-BBBB', 'G-AAAA'), add('G-CCCC')]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect((await logbook.read(listAircraft)).map(({ registration }) => registration)).toEqual([
+    'G-AAAA',
+    'G-CCCC',
+  ]);
+});
+
+test('a full disk is named, and the same save works once there is room', async () => {
+  const logbook = openLogbook();
+  await logbook.save('aircraft', { id: 'a', registration: 'G-ABCD' });
+  await logbook.connection.exec('pragma max_page_count = 1');
+  const task = aTask('a', { description: 'long '.repeat(4_000) });
+  await expect(logbook.save('task', task)).rejects.toThrow('no room left');
+  await logbook.connection.exec('pragma max_page_count = 10000');
+  await expect(logbook.save('task', task)).resolves.toMatchObject({ id: task.id });
+});
+
+test.each([
+  ['newer than the app', 'newer version', (bytes) => bytes.writeUInt32BE(999, 60)],
+  ['damaged', 'damaged', (bytes) => bytes.fill(7, 0, 400)],
+])('a database that is %s is refused and left untouched', async (name, message, spoil) => {
+  const file = path.join(folder, `${name}.db`);
+  const first = openLogbook({ file });
+  await first.save('aircraft', { registration: 'G-ABCD' });
+  first.connection.close();
+  const bytes = readFileSync(file);
+  spoil(bytes);
+  writeFileSync(file, bytes);
+
+  const second = openLogbook({ file });
+  await expect(second.read(listAircraft)).rejects.toThrow(message);
+  await expect(second.save('aircraft', { registration: 'G-EFGH' })).rejects.toThrow(message);
+  second.connection.close();
+  expect(readFileSync(file).equals(bytes)).toBe(true);
+});
