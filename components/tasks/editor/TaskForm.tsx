@@ -93,7 +93,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
       const change = read(values);
       const save = (): Promise<Task> => whileSaving(() => saveTask({ change, formKey }).unwrap());
       // Here and not on the scan screen, since a scan left unsaved is resumed as a new task.
-      const isNewScan = values.source === 'scan' && !bookedShifts;
+      const isNewScan = values.source === 'scan' && !isStored;
       const task = await (isNewScan ? limitedSave(save) : save());
       if (!task) return;
       saved.current = true;
