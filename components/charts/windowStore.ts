@@ -18,9 +18,10 @@ export interface WindowStore {
 export function createWindowStore(first: ChartWindow): WindowStore {
   let state: WindowState = { view: first, drawn: first };
   const watchers = new Set<() => void>();
+  let frame: number | undefined;
 
-  function set(next: WindowState): void {
-    state = next;
+  function tell(): void {
+    frame = undefined;
     for (const watcher of watchers) watcher();
   }
 
@@ -32,10 +33,13 @@ export function createWindowStore(first: ChartWindow): WindowStore {
     },
     drag(view) {
       if (view.start === state.view.start && view.count === state.view.count) return;
-      set({ view, drawn: covers(withMargins(state.drawn), view) ? state.drawn : view });
+      state = { view, drawn: covers(withMargins(state.drawn), view) ? state.drawn : view };
+      // Each finger reports on its own, so a pinch would otherwise draw twice a frame.
+      frame ??= requestAnimationFrame(tell);
     },
     settle(view) {
-      if (view !== state.drawn) set({ view, drawn: view });
+      state = { view, drawn: view };
+      tell();
     },
   };
 }
