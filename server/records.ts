@@ -90,7 +90,7 @@ export async function pullChanges(db: Queries, account: Account, since: number):
   const rows = await db.query<{ receipt: number; json: string | null }>(
     `SELECT receipt, CASE WHEN row_number() OVER page = 1 OR sum(size) OVER page <= ${PAGE_BYTES}
        THEN json END AS json
-     FROM (SELECT receipt, size, json FROM records WHERE account_id = $1 AND receipt > $2
+     FROM (SELECT receipt, size, json FROM records WHERE account_id = $1 AND receipt > $2 AND receipt > 0
            ORDER BY receipt LIMIT ${MAX_BATCH_CHANGES + 1}) AS next
      WINDOW page AS (ORDER BY receipt) ORDER BY receipt`,
     [account.id, since],

@@ -27,7 +27,9 @@ const MIGRATIONS: string[][] = [
       json text NOT NULL,
       PRIMARY KEY (account_id, key)
     )`,
-    'CREATE INDEX records_by_receipt ON records (account_id, receipt)',
+    // The condition is always true, but keeps lookups by key off this index. The planner takes a new
+    // account for nearly empty, and would read all of its records for each key.
+    'CREATE INDEX records_by_receipt ON records (account_id, receipt) WHERE receipt > 0',
     `CREATE TABLE media (
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
       id text NOT NULL,

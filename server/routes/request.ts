@@ -26,13 +26,16 @@ export const requireAccount =
     await next();
   };
 
-export const limitBody = (maxSize: number): MiddlewareHandler =>
-  bodyLimit({
+export function limitBody(maxSize: number): MiddlewareHandler {
+  const countBytes = bodyLimit({
     maxSize,
     onError: () => {
       throw tooLarge(`The body is larger than ${maxSize} bytes.`);
     },
   });
+  // Node holds a body to its stated length, and `bodyLimit` would put every one through a slow web stream.
+  return (c, next) => (Number(c.req.header('Content-Length')) <= maxSize ? next() : countBytes(c, next));
+}
 
 export function validate<Value>(schema: z.ZodType<Value>, given: unknown): Value {
   const result = schema.safeParse(given);

@@ -106,6 +106,10 @@ test(
     expect((await user.send('PUT', '/media/b', text)).json.error).toBe('quota_exceeded');
     expect((await user.send('POST', '/sync/push', { changes: [change('a', 1, { text })] })).status).toBe(413);
 
+    const body = new Blob([Buffer.alloc(20_000)]).stream();
+    const unmeasured = await fetch(`${server.url}/auth/login`, { method: 'POST', body, duplex: 'half' });
+    expect(unmeasured.status).toBe(413);
+
     const deep = JSON.stringify(change('deep', 1, 'nested')).replace(
       '"nested"',
       '['.repeat(1e5) + ']'.repeat(1e5),
@@ -137,6 +141,23 @@ test(
     pages.push(...(await user.pullPages(pages.at(-1).until)));
 
     expect(new Set(idsOf(pages)).size).toBe(20 * (1 + 5 + 9 + 13 + 17 + 21));
+  });
+
+  test('a new account’s first pushes look records up by key, whatever the planner believes', async () => {
+    const settings = await create(postgresStorage);
+    const sql = (text) => queryPostgres(settings.DATABASE_URL, text);
+    const server = await start(settings);
+    const [earlier, user] = [await register(server.url), await register(server.url)];
+    await earlier.push(...batch('earlier', 500));
+    await sql('ANALYZE');
+    for (const name of ['a', 'b', 'c', 'd']) await user.push(...batch(name, 500));
+    await server.stop();
+
+    // Statistics arrive a moment after the connections close.
+    let usage;
+    do [usage] = await sql(`SELECT * FROM pg_stat_user_tables WHERE relname = 'records'`);
+    while (usage.n_tup_ins < 2500);
+    expect(Number(usage.idx_tup_fetch) + Number(usage.seq_tup_read)).toBeLessThan(2500);
   });
 
   test('secrets are stored hashed and never logged, tokens expire, and a newer database is refused', async () => {
