@@ -83,8 +83,9 @@ async function mergeReadable(
 /** Stores records from the server, pulled or given as `current`, unless the local ones are newer. */
 export async function applyChanges(tx: Transaction, changes: Change[], takesProfile = false): Promise<void> {
   for (const entity of new Set(changes.map((change) => change.entity))) {
-    const ofEntity = changes.filter((change) => change.entity === entity);
-    await applyToEntity(tx, entity, ofEntity, takesProfile && entity === 'profile');
+    // A record that changed between two pages comes twice, the newer version last.
+    const latest = new Map(changes.filter((each) => each.entity === entity).map((each) => [each.id, each]));
+    await applyToEntity(tx, entity, [...latest.values()], takesProfile && entity === 'profile');
   }
 }
 

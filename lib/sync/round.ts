@@ -1,12 +1,16 @@
 import type { Db } from '@/lib/db/sql';
 import type { Transaction } from '@/lib/db/transaction';
 import { t } from '@/lib/i18n';
+import type { SyncClient } from './client';
 import { isRefusal } from './failure';
 import { applyChanges } from './incoming';
 import { readLink, writeLink, type Link } from './link';
 import { noteMedia, queueAllMedia, sendMedia, settleMedia, type MediaRoute } from './media';
-import type { PushResult } from './protocol';
+import type { PullReply, PushResult } from './protocol';
 import { clearAnswered, markRejected, nextBatch, queueEverything, type Outgoing } from './queue';
+
+/** Each commit rewrites much of the task indexes, so a long pull wants few; a save waits for one, so not too few. */
+const PAGES_PER_COMMIT = 5;
 
 export interface Round extends MediaRoute {
   /** Called after each page and batch, so that the status can count down. */
@@ -28,21 +32,43 @@ export async function resendEverything({ db }: Transaction): Promise<void> {
   if (link) await startAfresh(db, link, 'sameAccount');
 }
 
-async function pull({ logbook, client, onProgress }: Round, link: Link): Promise<Link> {
-  const { changes, until, more, epoch } = await client.pull(link.since);
-  if (link.epoch !== undefined && link.epoch !== epoch) {
-    return logbook.write((tx) => startAfresh(tx.db, link, 'sameAccount'));
+/** Joins the next few pages. When a later one fails, those before it still count. */
+async function fetchPages(client: SyncClient, since: number): Promise<PullReply> {
+  let joined = await client.pull(since);
+  for (let pages = 1; joined.more && pages < PAGES_PER_COMMIT; pages += 1) {
+    const page = await client.pull(joined.until).catch((error: unknown) => {
+      if (isRefusal(error, 401)) throw error;
+    });
+    if (page?.epoch !== joined.epoch) break;
+    joined = { ...page, changes: [...joined.changes, ...page.changes] };
   }
-  if (more && until <= link.since) throw new Error(t('sync.problems.notASyncServer'));
-  if (link.isCaughtUp && changes.length === 0 && !more) return link;
+  if (joined.more && joined.until <= since) throw new Error(t('sync.problems.notASyncServer'));
+  return joined;
+}
 
+async function pull(
+  round: Round,
+  link: Link,
+  fetching = fetchPages(round.client, link.since),
+): Promise<void> {
+  const { logbook, client, onProgress } = round;
+  const { changes, until, more, epoch } = await fetching;
+  if (link.epoch !== undefined && link.epoch !== epoch) {
+    return pull(round, await logbook.write((tx) => startAfresh(tx.db, link, 'sameAccount')));
+  }
+  if (link.isCaughtUp && changes.length === 0 && !more) return;
+
+  // The next pages travel while these are stored. Their failure is met when they are awaited.
+  const following = more ? fetchPages(client, until) : undefined;
+  following?.catch(() => undefined);
   const next = { ...link, epoch, since: until, isCaughtUp: !more, takesProfile: link.takesProfile && more };
   await logbook.write(async (tx) => {
     await applyChanges(tx, changes, link.takesProfile);
     await writeLink(tx.db, next);
   });
   onProgress();
-  return next;
+  // Returned and not awaited, so that these pages are freed.
+  return following && pull(round, next, following);
 }
 
 function asChange({ entity, id, updatedAt, deleted, json }: Outgoing): string {
@@ -89,11 +115,8 @@ async function push(round: Round, batch: Outgoing[]): Promise<void> {
 }
 
 /** Pulls, pushes, then fetches files. It can stop at any point, and the next round carries on. */
-export async function runRound(round: Round, from: Link): Promise<void> {
-  let link = from;
-  do link = await pull(round, link);
-  while (!link.isCaughtUp);
-
+export async function runRound(round: Round, link: Link): Promise<void> {
+  await pull(round, link);
   for (let batch; (batch = await round.logbook.read(nextBatch)).length > 0;) await push(round, batch);
   await settleMedia(round);
 }
