@@ -1,17 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { chromium } from '@playwright/test';
 import { driver, expect, test } from '@/tests/support/app';
-import {
-  backupJson,
-  browserProcesses,
-  chooseBackup,
-  downloadBackup,
-  openDevice,
-  zipOf,
-} from '@/tests/support/backup';
+import { backupJson, chooseBackup, downloadBackup, openDevice, zipOf } from '@/tests/support/backup';
+import { killerOf, launchWithProfile } from '@/tests/support/browserProfile';
 import { leaveApp } from '@/tests/support/browserDatabase';
-import { launchOptions, phoneOptions } from '@/tests/support/browserOptions.mjs';
+import { phoneOptions } from '@/tests/support/browserOptions.mjs';
 import { sampleRecords } from '@/tests/support/sampleLogbook';
 
 /** All that the browser's logbook holds, as its own export tells it. */
@@ -81,11 +74,7 @@ test('acceptance check 10: export, reinstall and import restores every record', 
 });
 
 test('killing the browser midway through a large import changes nothing', async ({ baseURL }, testInfo) => {
-  async function launch() {
-    const options = { ...launchOptions, ...phoneOptions, baseURL };
-    const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), options);
-    return driver(context.pages()[0]);
-  }
+  const launch = () => launchWithProfile(testInfo.outputPath('profile'), baseURL);
   const own = sampleRecords({ tasks: 30, aircraft: 3 });
   // More than SQLite's cache holds, so that the database file itself is half written.
   const large = sampleRecords({ seed: 2, tasks: 2_200, narratives: ['Corrosion found. '.repeat(1_100)] });
@@ -97,15 +86,12 @@ test('killing the browser midway through a large import changes nothing', async 
   const doomed = await launch();
   await doomed.start(own, '/settings');
   const before = await exported(doomed);
-  const processes = await browserProcesses(doomed.page);
-  const closed = doomed.page.context().waitForEvent('close', { timeout: 0 });
+  const kill = await killerOf(doomed.page);
   await chooseBackup(doomed, file);
   await doomed.page.waitForFunction(() => document.body.textContent.includes('Finishing'), null, {
     timeout: 90_000,
   });
-  // Playwright starts each browser as a process group of its own.
-  process.kill(-processes.find(({ type }) => type === 'browser').id, 'SIGKILL');
-  await closed;
+  await kill();
 
   const app = await launch();
   try {

@@ -5,7 +5,11 @@ import { tasks } from '@/lib/db/tables';
 import { logbook } from '@/store/logbook';
 import { startPhoneApp } from '@/tests/support/phoneApp';
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+async function press(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => fireEvent.press(buttons.at(-1)));
+}
+
 const type = async (field, text) => fireEvent.changeText(await screen.findByTestId(`field-${field}`), text);
 const storedTasks = async () => (await logbook.read((db) => db.select().from(tasks))).map(({ data }) => data);
 
@@ -13,11 +17,9 @@ const storedTasks = async () => (await logbook.read((db) => db.select().from(tas
 async function setTime(field, label, wall) {
   const picked = new Date(`${wall}:00`);
   for (const part of ['Date', 'Time']) {
-    const dialog =
-      Platform.OS === 'android' &&
-      jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
     await press(new RegExp(`^${label}, ${part}`));
-    if (dialog) act(() => dialog.mock.lastCall[0].onValueChange({}, picked));
+    if (Platform.OS === 'android')
+      act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, picked));
     else fireEvent(screen.getByTestId(`field-${field}-wheel`), 'valueChange', {}, picked);
   }
 }

@@ -4,13 +4,14 @@ import path from 'node:path';
 import { openLogbook } from './logbook';
 import { fillLogbook } from './sampleLogbook';
 
-/** Writes records to a database file, lends it to `work`, and removes it. */
-export async function withDatabaseFile(records, work) {
+/** Writes records to a database file, runs `script` on it, lends it to `work`, and removes it. */
+export async function withDatabaseFile(records, work, script = '') {
   const folder = mkdtempSync(path.join(tmpdir(), 'logbook-'));
   try {
     const file = path.join(folder, 'logbook.db');
     const logbook = openLogbook({ file });
     await fillLogbook(logbook, records);
+    await logbook.connection.exec(script);
     logbook.connection.close();
     return await work(file);
   } finally {
