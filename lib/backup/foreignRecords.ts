@@ -1,6 +1,6 @@
 import type { MergeCounts } from '@/lib/db/merge';
 import { insertRows, type Db } from '@/lib/db/sql';
-import { foreignRecords } from '@/lib/db/tables';
+import { foreignRecords, syncQueue } from '@/lib/db/tables';
 import type { Transaction } from '@/lib/db/transaction';
 import { stampToMillis, type Change } from '@/lib/sync/protocol';
 import { storedVersions } from '@/lib/sync/queue';
@@ -37,6 +37,8 @@ export async function mergeForeignRecords(tx: Transaction, changes: readonly Cha
       winners.push({ entity, id, updatedAt, deleted, data: JSON.stringify(payload ?? null) });
     }
     await insertRows(tx.db, foreignRecords, winners, 'entity, id');
+    const entries = winners.map(({ id, updatedAt }) => ({ entity, id, updatedAt, rejection: null }));
+    await insertRows(tx.db, syncQueue, entries, 'entity, id');
   }
   return counts;
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import { foreignRecords } from '@/lib/db/tables';
+import { nextBatch } from '@/lib/sync/queue';
 import { openDevice } from '@/tests/support/backup';
 import { sampleRecords } from '@/tests/support/sampleLogbook';
 
@@ -109,6 +110,7 @@ test('records that only a newer app can read survive, with their attachments', a
 
   const fresh = openDevice();
   expect(await fresh.import(zip)).toMatchObject({ added: 1 });
+  expect((await fresh.logbook.read(nextBatch)).map(({ id }) => id)).toEqual([tool.id]);
   expect(await fresh.everything()).toEqual(await old.everything());
   expect(await fresh.import(zip)).toMatchObject({ added: 0, updated: 0, skipped: 1 });
 });
