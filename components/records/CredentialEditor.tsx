@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
@@ -33,6 +33,8 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
   const { id, kind } = initial;
   const isRating = kind === 'typeRating';
   const isCurrent = holding?.current.id === id;
+  // The first screenful is drawn at once, and what lies under it a moment later.
+  const whole = useDeferredValue(true, false);
   const read = useCallback((values: CredentialValues) => readCredential(values, renewed), [renewed]);
 
   async function save(edit: Edit<'credential'>): Promise<void> {
@@ -72,10 +74,7 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
       <TextField name="issuer" label={t('records.field.issuer')} />
       <DateField name="issueDate" label={t('records.field.issueDate')} />
       {isRenewable(kind) ? (
-        <>
-          <LicenceExpiryField suggested={!!renewed} />
-          <CategoriesField offered={kind === 'lwtr' ? LWTR_CATEGORIES : PART_66_CATEGORIES} />
-        </>
+        <LicenceExpiryField suggested={!!renewed} />
       ) : (
         <DateField
           name="expiryDate"
@@ -84,14 +83,23 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
           optional
         />
       )}
-      {isRating && <CoveredModelsField />}
-      {isRating && <TextField name="limitations" label={t('records.field.limitations')} multiline />}
-      {!isRating && !isRenewable(kind) && <TextField name="category" label={t('records.field.category')} />}
-      {(kind !== 'medical' || !!initial.aircraftType) && (
-        <TextField name="aircraftType" label={t('records.field.aircraftType')} />
+      {whole && (
+        <>
+          {isRenewable(kind) && (
+            <CategoriesField offered={kind === 'lwtr' ? LWTR_CATEGORIES : PART_66_CATEGORIES} />
+          )}
+          {isRating && <CoveredModelsField />}
+          {isRating && <TextField name="limitations" label={t('records.field.limitations')} multiline />}
+          {!isRating && !isRenewable(kind) && (
+            <TextField name="category" label={t('records.field.category')} />
+          )}
+          {(kind !== 'medical' || !!initial.aircraftType) && (
+            <TextField name="aircraftType" label={t('records.field.aircraftType')} />
+          )}
+          <TextField name="notes" label={t('records.field.notes')} multiline />
+          <AttachmentsField name="attachmentUris" label={t('records.field.attachments')} allowPdf />
+        </>
       )}
-      <TextField name="notes" label={t('records.field.notes')} multiline />
-      <AttachmentsField name="attachmentUris" label={t('records.field.attachments')} allowPdf />
     </RecordEditor>
   );
 }

@@ -1,10 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAfterFold } from '@/components/swipe/folds';
+import { CardList } from '@/components/swipe/CardList';
 import { SwipeHint } from '@/components/swipe/SwipeHint';
 import { Button } from '@/components/ui/Button';
-import { Page } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import type { Holding } from '@/lib/domain/holdings';
 import type { Credential, Employment } from '@/lib/domain/records';
@@ -33,11 +31,6 @@ function itemsOf({ holdings, employments }: PersonalRecords, tab: RecordTab): It
     ]);
 }
 
-const keyOf = (item: Item): string => item.key;
-const typeOf = (item: Item): string => item.type;
-// Otherwise a first row that Undo brings back lands above the top of the list.
-const UNANCHORED = { disabled: true };
-
 const Header = (): ReactNode => (
   <>
     <ReminderWarning />
@@ -50,13 +43,10 @@ interface RecordListProps {
   tab: RecordTab;
 }
 
-export function RecordList({ records: latest, tab }: RecordListProps): ReactNode {
+export function RecordList({ records, tab }: RecordListProps): ReactNode {
   const { t } = useTranslation();
-  const records = useAfterFold(latest);
   const outlook = useOutlook();
   const items = useMemo(() => itemsOf(records, tab), [records, tab]);
-  const list = useRef<FlashListRef<Item>>(null);
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [tab]);
 
   const renderItem = useCallback(
     ({ item }: { item: Item }) => {
@@ -67,29 +57,19 @@ export function RecordList({ records: latest, tab }: RecordListProps): ReactNode
     [records, outlook],
   );
 
-  if (items.length === 0) {
-    return (
-      <Page>
-        <EmptyState
-          {...TAB_LOOKS[tab]}
-          title={t(`records.${tab}.none`)}
-          message={t(`records.${tab}.invitation`)}
-        >
-          <Button icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />
-        </EmptyState>
-      </Page>
-    );
-  }
+  const empty = (
+    <EmptyState {...TAB_LOOKS[tab]} title={t(`records.${tab}.none`)} message={t(`records.${tab}.invitation`)}>
+      <Button icon="add" label={t(`records.${tab}.add`)} onPress={() => openNewRecord(tab)} />
+    </EmptyState>
+  );
   return (
-    <FlashList
-      ref={list}
+    <CardList
       testID="record-list"
-      data={items}
+      items={items}
+      subject={tab}
       renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
       ListHeaderComponent={Header}
-      maintainVisibleContentPosition={UNANCHORED}
+      empty={empty}
     />
   );
 }

@@ -5,13 +5,14 @@ import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
-import { periodInWords, type Outlook } from '@/lib/domain/expiry';
+import { periodInWords, validityOf, type Outlook } from '@/lib/domain/expiry';
 import { isRenewable, type Holding } from '@/lib/domain/holdings';
 import type { Credential, Employment } from '@/lib/domain/records';
 import { joinPresent } from '@/lib/domain/text';
 import { formatDay, formatDaySpan } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
+import { breakAtSlashes } from './breakAtSlashes';
 import { RatingExperience } from './RatingExperience';
 import { openRecord, renewalPath } from './recordTabs';
 import { employmentRemoval, holdingRemoval, nameOf, periodLabel, periodRemoval } from './removal';
@@ -38,6 +39,7 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
   const { current, licence, expiryDate } = holding;
   const { id, kind, category, limitations, coveredModels, attachmentUris } = current;
   const licenceIsGone = !!current.licenceId && !licence;
+  const outlivesLicence = !!current.expiryDate && !!licence && validityOf(licence, outlook) === 'expired';
   const renew = () => router.navigate(renewalPath(id));
   return (
     <SwipeRow
@@ -47,11 +49,12 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
       {...holdingRemoval(holding, holdings)}
     >
       <View style={styles.lines}>
-        <Txt variant="strong">{current.title}</Txt>
+        <Txt variant="strong">{breakAtSlashes(current.title)}</Txt>
         <Line>
           {/* With neither a licence nor an expiry of its own, nothing says that a rating is valid. */}
           {(!licenceIsGone || !!expiryDate) && <ValidityPill period={holding} outlook={outlook} />}
           {licenceIsGone && <Pill label={t('records.card.licenceDeleted')} hue="grey" />}
+          {outlivesLicence && <Pill label={t('records.card.licenceExpired')} hue="red" />}
           {!!category && <Pill label={category} hue="blue" />}
         </Line>
         <Details

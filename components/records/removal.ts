@@ -1,6 +1,6 @@
 import type { RowRecord } from '@/components/swipe/rowController';
+import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
 import { confirmDelete } from '@/components/ui/dialogs';
-import { offerUndo } from '@/components/ui/toasts';
 import type { RecordKey } from '@/lib/db/deleted';
 import { periodInWords } from '@/lib/domain/expiry';
 import { ratingsOn, type Holding } from '@/lib/domain/holdings';
@@ -13,9 +13,6 @@ import { deletedApi } from '@/store/api/deletedApi';
 import { recordsApi } from '@/store/api/recordsApi';
 
 type Removal = Pick<RowRecord, 'name' | 'confirmDelete' | 'onDelete'>;
-
-// Rows call the store directly: a mutation hook in each would add a subscription to every row.
-const UNTRACKED = { track: false };
 
 function removal(
   name: string,
@@ -30,10 +27,7 @@ function removal(
         joinPresent([...consequences(), t('records.remove.recoverable')], ' '),
       ),
     async onDelete() {
-      const key = await remove();
-      offerUndo(t('records.remove.done', { name }), () =>
-        store.dispatch(deletedApi.endpoints.restoreRecord.initiate(key, UNTRACKED)).unwrap(),
-      );
+      offerRestore(t('records.remove.done', { name }), await remove());
     },
   };
 }

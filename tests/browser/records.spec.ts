@@ -224,12 +224,14 @@ test('the longest type ratings fit their cards at 200% text size on a small phon
     const text = app.byId(`row-${id}`).getByText(name, { exact: true });
     await expect(text).toHaveCSS('font-size', '32px');
     const spill = await text.evaluate((element) => {
-      const inks = [...element.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
-        const letters = document.createRange();
-        letters.setStart(element.firstChild, index);
-        letters.setEnd(element.firstChild, index + word.length);
-        return letters.getBoundingClientRect();
-      });
+      const inks = [...element.childNodes].flatMap((node) =>
+        [...node.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+          const letters = document.createRange();
+          letters.setStart(node, index);
+          letters.setEnd(node, index + word.length);
+          return letters.getBoundingClientRect();
+        }),
+      );
       const card = element.closest('[data-testid^="row-"]').getBoundingClientRect();
       const menuWidth = 48;
       return Math.max(

@@ -98,6 +98,7 @@ export const records = {
     issued: 'Issued {{date}}',
     withLicence: 'Until {{date}}, with its licence',
     endorsedOn: 'Endorsed on {{licence}}',
+    licenceExpired: 'Licence expired',
     licenceDeleted: 'Licence deleted',
     limitations: 'Limitations: {{text}}',
     experience: 'Last 24 months: {{tasks}} on {{days}}',

@@ -1,0 +1,182 @@
+import { execFileSync } from 'node:child_process';
+import fc from 'fast-check';
+import {
+  deleteHolding,
+  listCredentials,
+  listModels,
+  saveCredential,
+  workByModel,
+} from '@/lib/db/credentials';
+import { deleteRecord, listDeleted, restoreRecord } from '@/lib/db/deleted';
+import { readCredential, renewalValues, suggestedExpiry } from '@/lib/domain/credentialForm';
+import { experienceOn, last24Months } from '@/lib/domain/experience';
+import { validityInWords } from '@/lib/domain/expiry';
+import { holdingsOf, needingAttention } from '@/lib/domain/holdings';
+import { categoriesIn } from '@/lib/domain/licenceCategories';
+import { reminderSchedule } from '@/lib/domain/reminders';
+import { shiftDay } from '@/lib/domain/time';
+import { aTask, openLogbook } from '@/tests/support/logbook';
+import { aCredential } from '@/tests/support/records';
+import { fillLogbook } from '@/tests/support/sampleLogbook';
+
+const outlook = { today: '2027-01-06', reminderDays: 60 };
+const first = aCredential('licence', { id: 'first', issueDate: '2017-01-01', expiryDate: '2022-01-01' });
+const second = {
+  ...first,
+  id: 'second',
+  renewalOf: 'first',
+  issueDate: '2022-01-01',
+  expiryDate: '2027-02-01',
+};
+const third = {
+  ...second,
+  id: 'third',
+  issueDate: '2027-01-02',
+  expiryDate: '2032-01-02',
+  attachmentUris: ['media:a'],
+};
+const rating = aCredential('typeRating', { id: 'rating', licenceId: 'first' });
+
+test.each([
+  ['2027-12-30', 'Valid'],
+  ['2027-12-31', 'Expires in 60 days'],
+  ['2028-02-28', 'Expires in 1 day'],
+  ['2028-02-29', 'Expires today'],
+  ['2028-03-01', 'Expired'],
+  ['2023-02-27', 'Valid from 28 Feb 2023'],
+])('on %s a record that ends on 29 February 2028 reads "%s"', (today, words) => {
+  const period = { issueDate: '2023-02-28', expiryDate: '2028-02-29' };
+  expect(validityInWords(period, { today, reminderDays: 60 })).toBe(words);
+});
+
+test('from UTC-11 to UTC+14 a record lapses at local midnight, and five years end on the same date', () => {
+  // Jest cannot change its own zone, so a child process does.
+  const script = `
+    const { today } = require('@/lib/domain/time');
+    const { validityInWords } = require('@/lib/domain/expiry');
+    const { suggestedExpiry } = require('@/lib/domain/credentialForm');
+    const seen = new Set();
+    for (let offset = -11; offset <= 14; offset += 1) {
+      process.env.TZ = 'Etc/GMT' + (offset > 0 ? '-' : '+') + Math.abs(offset);
+      const midnight = Date.UTC(2028, 2, 1, -offset);
+      const at = (now) => validityInWords({ issueDate: '2023-01-01', expiryDate: '2028-02-29' }, { today: today(now), reminderDays: 60 });
+      seen.add([at(midnight - 86400001), at(midnight - 86400000), at(midnight - 1), at(midnight), suggestedExpiry('2024-02-29')].join());
+    }
+    console.log([...seen].join('|'));`;
+  const seen = execFileSync(process.execPath, ['--import', 'tsx', '-e', script], {
+    encoding: 'utf8',
+    env: { ...process.env, TSX_TSCONFIG_PATH: 'tests/tsconfig.json' },
+  });
+  expect(seen.trim()).toBe('Expires in 1 day,Expires today,Expires today,Expired,2029-02-28');
+});
+
+test('records sort by expiry, a rating takes its licence’s, and the Dashboard lists neither history nor that rating', () => {
+  const others = [
+    aCredential('medical', { id: 'never' }),
+    aCredential('training', { id: 'lapsed', expiryDate: '2021-01-01' }),
+    aCredential('lwtr', { id: 'lwtr', expiryDate: '2020-06-01' }),
+  ];
+  const holdings = holdingsOf([...others, rating, second, first]);
+  expect(holdings.map(({ current }) => current.id)).toEqual(['lwtr', 'lapsed', 'second', 'rating', 'never']);
+  expect(holdings[3].expiryDate).toBe('2027-02-01');
+  expect(needingAttention(holdings, outlook).map(({ current }) => current.id)).toEqual([
+    'lwtr',
+    'second',
+    'lapsed',
+  ]);
+});
+
+test('a renewal copies the licence but not its attachments, and cannot precede it', () => {
+  const values = renewalValues(third, 'fourth', '2031-12-01');
+  expect(readCredential(values, third)).toMatchObject({
+    renewalOf: 'first',
+    expiryDate: '2036-12-01',
+    attachmentUris: [],
+  });
+  expect(() => readCredential({ ...values, issueDate: '2026-01-01' }, third)).toThrow(
+    'cannot be issued before',
+  );
+  expect(['', 'incomplete', '0027-01-01'].map(suggestedExpiry)).toEqual(['', '', '']);
+});
+
+test.each([
+  ['b1.1 b2', ['B1.1', 'B2']],
+  ['B1,3; c ,C', ['B1.3', 'C']],
+  ['airframe/ENGINE, Compass compensation', ['Airframe', 'Engine', 'Compass compensation']],
+])('the categories in "%s"', (text, names) => expect(categoriesIn(text)).toEqual(names));
+
+test('a deleted licence comes back with its periods and ratings, but not with a renewal deleted earlier', async () => {
+  const { read, write } = openLogbook();
+  for (const record of [first, second, third, rating]) await write((tx) => saveCredential(tx, record));
+  const holdings = async () => holdingsOf(await read(listCredentials));
+  const restore = (id) => write((tx) => restoreRecord(tx, { entity: 'credential', id }));
+
+  await write((tx) => deleteRecord(tx, { entity: 'credential', id: 'third' }));
+  expect(await write((tx) => deleteHolding(tx, 'first'))).toBe('second');
+  expect((await holdings()).map(({ id, licence }) => [id, licence])).toEqual([['rating', undefined]]);
+  expect((await read((db) => listDeleted(db, 10))).map(({ record }) => record.id).sort()).toEqual([
+    'second',
+    'third',
+  ]);
+
+  await restore('second');
+  expect((await holdings())[1].licence.periods.map(({ id }) => id)).toEqual(['second', 'first']);
+  await restore('third');
+  expect((await holdings())[1].licence.current).toMatchObject(third);
+});
+
+test('a rating counts tasks and distinct days on its models within 24 months', async () => {
+  const logbook = openLogbook();
+  const on = (aircraftId, day, fields = {}) =>
+    aTask(aircraftId, { startAt: `${day}T08:00:00+00:00`, ...fields });
+  await fillLogbook(logbook, {
+    aircraft: [
+      { id: 'sold', registration: 'G-AAAA', model: 'a320-214', deleted: true },
+      { id: 'boeing', registration: 'G-AAAA', model: '737-800' },
+      { id: 'airbus', registration: 'G-BBBB', model: 'A320 214' },
+    ],
+    task: [
+      on('sold', '2025-01-06'),
+      on('sold', '2025-01-07'),
+      on('airbus', '2025-01-07'),
+      on('airbus', '2025-01-01', { id: 'shifts' }),
+      on('airbus', '2026-01-01', { deleted: true }),
+      on('airbus', '2027-01-07'),
+      on('boeing', '2026-02-02'),
+    ],
+    workSession: ['2025-01-01', '2026-05-01', '2026-05-02'].map((date) => ({
+      id: date,
+      date,
+      hours: 8,
+      taskId: 'shifts',
+    })),
+  });
+  const work = await logbook.read((db) => workByModel(db, last24Months(outlook.today)));
+  expect(experienceOn(['A320-214'], work)).toEqual({ tasks: 3, days: 3 });
+  expect(await logbook.read(listModels)).toHaveLength(2);
+});
+
+test('only a current period with its own expiry sets reminders', () => {
+  const days = (records, reminderDays) =>
+    reminderSchedule(records, { ...outlook, reminderDays }).map(({ at }) => at);
+  expect(days([first, second, third, rating], 60)).toEqual(['2031-11-03T09:00', '2031-12-26T09:00']);
+  expect(days([first, second, rating], 60)).toEqual(['2027-01-25T09:00']);
+  expect(days([third], 7)).toEqual(['2031-12-26T09:00']);
+});
+
+test('the schedule is always the soonest 64', () => {
+  const daysLeft = fc.array(fc.integer({ min: -50, max: 900 }), { maxLength: 90, size: 'max' });
+  fc.assert(
+    fc.property(daysLeft, fc.integer({ min: 8, max: 730 }), (left, reminderDays) => {
+      const records = left.map((days) =>
+        aCredential('training', { expiryDate: shiftDay(outlook.today, days) }),
+      );
+      const due = left.flatMap((days) => [days - reminderDays, days - 7]).filter((days) => days >= 0);
+      const soonest = due.sort((a, b) => a - b).slice(0, 64);
+      expect(reminderSchedule(records, { ...outlook, reminderDays }).map(({ at }) => at)).toEqual(
+        soonest.map((days) => `${shiftDay(outlook.today, days)}T09:00`),
+      );
+    }),
+    { seed: 66, numRuns: 40 },
+  );
+});
