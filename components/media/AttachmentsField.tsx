@@ -17,6 +17,7 @@ export function AttachmentsField({ allowPdf, ...frame }: AttachmentsFieldProps):
   const { form } = useFormScope();
   const { value = [], onChange, error } = useField<string[] | undefined>(frame.name);
   const picker = useFilePicker({
+    form,
     name: frame.name,
     longestSide: LONGEST_SIDE,
     multiple: true,

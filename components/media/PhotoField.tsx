@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '@/components/forms/FieldFrame';
-import { useField } from '@/components/forms/FormScope';
+import { useField, useFormScope } from '@/components/forms/FormScope';
 import { Button } from '@/components/ui/Button';
 import { Line } from '@/components/ui/Line';
 import { Avatar } from './Avatar';
@@ -20,6 +20,7 @@ export function PhotoField({ initials, ...frame }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(frame.name);
   const picker = useFilePicker({
+    form: useFormScope().form,
     name: frame.name,
     longestSide: LONGEST_SIDE,
     multiple: false,

@@ -1,6 +1,6 @@
 import { useRoute } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useFormScope } from '@/components/forms/FormScope';
+import type { UseFormReturn } from 'react-hook-form';
 import { holdSubmit } from '@/components/forms/useRecordForm';
 import { pickImages, pickPdfs, recoverImages, type PickResult } from '@/lib/device/pickFiles';
 import { messageOf } from '@/lib/domain/ruleError';
@@ -17,6 +17,8 @@ export interface FilePicker {
 }
 
 interface FilePickerOptions {
+  /** Its Save waits for files that are being stored. */
+  form?: UseFormReturn;
   /** The form value that the files are for. */
   name: string;
   longestSide: number;
@@ -24,9 +26,14 @@ interface FilePickerOptions {
   onPicked: (refs: string[]) => void;
 }
 
-export function useFilePicker({ name, longestSide, multiple, onPicked }: FilePickerOptions): FilePicker {
+export function useFilePicker({
+  form,
+  name,
+  longestSide,
+  multiple,
+  onPicked,
+}: FilePickerOptions): FilePicker {
   const route = useRoute();
-  const { form } = useFormScope();
   const [busy, setBusy] = useState(false);
   const [denied, setDenied] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -50,7 +57,7 @@ export function useFilePicker({ name, longestSide, multiple, onPicked }: FilePic
     setProblem(undefined);
     const onChosen = (): void => {
       setBusy(true);
-      holdSubmit(form, received);
+      if (form) holdSubmit(form, received);
     };
     const picking = source === 'pdf' ? pickPdfs({ onChosen }) : pickImages(source, { ...request, onChosen });
     const received = receive(picking).then(() => setBusy(false));

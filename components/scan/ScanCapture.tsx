@@ -63,9 +63,6 @@ export function ScanCapture({ pages, failure, onChange, onRead }: ScanCapturePro
           />
           <PickButtons picker={{ ...picker, pick }} />
         </Card>
-        {picker.problem !== undefined && (
-          <Notice hue="red" message={picker.problem} testID="error-scanImageUris" />
-        )}
         {tooMany && <Notice hue="red" message={t('scan.tooManyPages', { limit: ATTACHMENT_LIMIT })} />}
         {failure !== undefined && <Notice hue="red" message={t('scan.failed', { cause: failure })} />}
       </Page>
