@@ -1,4 +1,4 @@
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { memo, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -36,7 +36,12 @@ interface MovableHoursProps extends HoursSeries {
 }
 
 /** Hours over time, moved by pinch, drag or buttons. It starts afresh when the number of buckets changes. */
-export function MovableHours({ unit, buckets, fixedCount, onPressBucket }: MovableHoursProps): ReactNode {
+export const MovableHours = memo(function MovableHours({
+  unit,
+  buckets,
+  fixedCount,
+  onPressBucket,
+}: MovableHoursProps): ReactNode {
   const zoomable = fixedCount === undefined;
   const total = buckets.length;
   const [frame, setFrame] = useState<View | null>(null);
@@ -75,7 +80,7 @@ export function MovableHours({ unit, buckets, fixedCount, onPressBucket }: Movab
       </View>
     </>
   );
-}
+});
 
 interface FollowingProps {
   store: WindowStore;

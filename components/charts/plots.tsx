@@ -64,6 +64,7 @@ export const Bars = memo(function Bars({
         yAxisThickness={0}
         xAxisThickness={0}
         yAxisExtraHeight={0}
+        animationDuration={0}
         hideAxesAndRules
         hideDataPoints
         disableScroll

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAfterFold } from '@/components/swipe/folds';
@@ -15,12 +15,15 @@ const keyOf = ({ session }: SessionEntry): string => session.id;
 const renderRow = ({ item }: { item: SessionEntry }) => <SessionRow {...item} />;
 // A session added or restored at the top has to come into view, not be scrolled past.
 const FOLLOW_THE_TOP = { disabled: true };
+/** These fit under the trend. The list would fill a whole screen with rows before its first frame. */
+const FIRST_ROWS = 4;
 
 /** The work sessions, latest first, under the trend. */
 export function SessionList(): ReactNode {
   const { t } = useTranslation();
   const { data, error, refetch, fetchNextPage, hasNextPage } = useSessionsInfiniteQuery();
   const entries = useAfterFold(useMemo(() => data?.pages.flat(), [data]));
+  const filled = useDeferredValue(entries !== undefined, false);
   const none = entries ? (
     <EmptyState icon="time" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
   ) : (
@@ -28,10 +31,10 @@ export function SessionList(): ReactNode {
   );
   return (
     <FlashList
-      data={entries}
+      data={filled ? entries : entries?.slice(0, FIRST_ROWS)}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      onEndReached={() => hasNextPage && void fetchNextPage()}
+      onEndReached={() => filled && hasNextPage && void fetchNextPage()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       ListHeaderComponent={Header}

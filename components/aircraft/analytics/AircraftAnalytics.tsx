@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
 import { MovableHours } from '@/components/charts/MovableHours';
@@ -20,6 +20,8 @@ interface AircraftAnalyticsProps {
 export function AircraftAnalytics({ registration }: AircraftAnalyticsProps): ReactNode {
   const { t } = useTranslation();
   const figures = useAircraftFiguresQuery(registration);
+  // The later charts start below the fold, so the first frame does not wait for them.
+  const filled = useDeferredValue(figures.data !== undefined, false);
   // The task list is a tab under this screen. Pushing it would stack a second set of tabs.
   const openTasks = (link: TaskLink): void =>
     router.dismissTo({ pathname: '/tasks', params: { registration, ...link } });
@@ -35,7 +37,7 @@ export function AircraftAnalytics({ registration }: AircraftAnalyticsProps): Rea
               <ChapterBars chapters={chapters} onOpen={(ata) => openTasks({ ata })} />
             </>
           )}
-          {months ? (
+          {months && filled && (
             <>
               <SectionLabel>{t('hours.trend')}</SectionLabel>
               <Card>
@@ -46,14 +48,15 @@ export function AircraftAnalytics({ registration }: AircraftAnalyticsProps): Rea
                 />
               </Card>
             </>
-          ) : (
+          )}
+          {!months && (
             <EmptyState
               icon="bar-chart"
               title={t('analytics.emptyTitle')}
               message={t('analytics.emptyMessage')}
             />
           )}
-          {chapters.length > 0 && (
+          {chapters.length > 0 && filled && (
             <>
               <SectionLabel>{t('analytics.split')}</SectionLabel>
               <CategorySplit counts={categories} onOpen={(category) => openTasks({ category })} />
