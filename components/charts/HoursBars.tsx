@@ -1,11 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
-import { Txt } from '@/components/ui/Txt';
 import type { Bucket, HoursSeries } from '@/lib/domain/buckets';
 import { FEWEST_BUCKETS, inWindow, latestWindow, withMargins } from '@/lib/domain/chartWindow';
 import { radius, themed, useColors } from '@/lib/theme';
-import { Dates, FITTED, Scale, SCALE_WIDTH, topOfScale } from './axes';
+import { ChartText, Dates, Scale, SCALE_WIDTH, topOfScale } from './axes';
 import { describeBucket, describeSeries } from './chartWords';
 import { usePlots } from './lazyPlots';
 import type { WindowState } from './windowStore';
@@ -76,14 +75,13 @@ export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: H
         {view === drawn &&
           view.count <= FEWEST_BUCKETS &&
           visible.map(({ from, hours }, index) => (
-            <Txt
+            <ChartText
               key={from}
-              {...FITTED}
               numberOfLines={1}
               style={[styles.value, { left: index * slot, width: slot, bottom: (hours / top) * height + 2 }]}
             >
               {hours < 100 ? hours || '' : Math.round(hours)}
-            </Txt>
+            </ChartText>
           ))}
       </View>
       <Dates unit={unit} buckets={visible} width={width} />

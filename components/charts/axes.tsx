@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, type TxtProps } from '@/components/ui/Txt';
 import type { HoursSeries } from '@/lib/domain/buckets';
 import { FEWEST_BUCKETS } from '@/lib/domain/chartWindow';
 import { space, themed } from '@/lib/theme';
@@ -12,7 +12,9 @@ const TICKS = 5;
 const ROUND_TOPS = [1, 2, 3, 4, 5, 6, 8, 10];
 
 /** The chart's own text has a fixed room. The summary above it grows freely. */
-export const FITTED = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
+export function ChartText({ style, ...props }: TxtProps): ReactNode {
+  return <Txt variant="caption" maxFontSizeMultiplier={1.2} {...props} style={[useStyles().fitted, style]} />;
+}
 
 /** The round figure at or above the highest bar. */
 export function topOfScale(highest: number): number {
@@ -26,9 +28,9 @@ export const Scale = memo(function Scale({ top }: { top: number }): ReactNode {
     <View style={styles.scale}>
       {[top, top / 2, 0].map((hours, line) => (
         <View key={line} style={styles.rule}>
-          <Txt {...FITTED} tone="muted" style={styles.mark}>
+          <ChartText tone="muted" style={styles.mark}>
             {hours < 10_000 ? hours : `${hours / 1_000}k`}
-          </Txt>
+          </ChartText>
         </View>
       ))}
     </View>
@@ -51,9 +53,9 @@ export function Dates({ unit, buckets, width }: DatesProps): ReactNode {
         const bucket = buckets[index];
         const ontoItsBar = { left: ((index + 0.5) / buckets.length - share) * width };
         return (
-          <Txt key={tick} {...FITTED} tone="muted" style={[styles.date, ontoItsBar]}>
+          <ChartText key={tick} tone="muted" style={[styles.date, ontoItsBar]}>
             {bucket && tickLabel(unit, bucket)}
-          </Txt>
+          </ChartText>
         );
       })}
     </View>
@@ -62,6 +64,7 @@ export function Dates({ unit, buckets, width }: DatesProps): ReactNode {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
+    fitted: { fontSize: 12, lineHeight: 16 },
     scale: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
     rule: { height: 1, backgroundColor: colors.divider },
     mark: { position: 'absolute', left: '100%', top: -8, width: SCALE_WIDTH + space.md, paddingLeft: 6 },

@@ -40,9 +40,10 @@ export function QuickActions(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     minHeight: TOUCH + space.sm,
     alignItems: 'center',
     justifyContent: 'center',
