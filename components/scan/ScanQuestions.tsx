@@ -10,7 +10,7 @@ import { clockOf, dayOf, formatDay } from '@/lib/domain/time';
 
 const MIDNIGHT = '00:00';
 
-/** A card gives a day but no time. */
+/** A scan gives a day but no time. */
 export const startOn = (day: string, clock = ''): string => `${day}T${clock || MIDNIGHT}`;
 
 interface UnknownAircraftProps {

@@ -20,7 +20,7 @@ export const scan = {
     unknownAircraft: '{{registration}} is not in your fleet.',
     addAircraft: 'Add {{registration}}',
     whichDate: 'The card can mean more than one date. Choose the day of the work.',
-    noTime: 'The card gives no time, so the start is set to 00:00.',
+    noTime: 'Times are not read from the card, so the start is 00:00.',
     save: 'Save as draft',
   },
   allowance: {
