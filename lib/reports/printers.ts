@@ -23,6 +23,7 @@ export function browserHtml(report: Report): string {
     @media screen {
       body { min-width: ${a4(report.landscape).width - MARGIN.right}pt; padding: ${MARGIN.top}pt ${MARGIN.left}pt }
       body::after { content: ${footer}; display: block; margin-top: ${MARGIN.top}pt; ${font} }
+      .record { content-visibility: auto; contain-intrinsic-height: auto 500pt; padding-inline: 1px }
       .record + .record { margin-top: ${MARGIN.bottom}pt; padding-top: ${MARGIN.top}pt; border-top: 1pt dashed }
     }`,
   );

@@ -113,9 +113,9 @@ function recordOf(entry: Entry): Content {
     [t('aircraft.registration'), registrationCell(entry)],
     ...(aircraft ? airframeFacts(aircraft) : []),
   ];
-  return markup`<table class="record"><thead><tr><td class="running">${code(running)}</td></tr></thead><tbody><tr><td>
+  return markup`<div class="record"><table><thead><tr><td class="running">${code(running)}</td></tr></thead><tbody><tr><td>
 <h1>${t('reports.format.task')} ${markOf(entry)}</h1><div>${facts(identity)}</div>
-${fieldSections(entry)}${historySection(entry)}${signOffSection(entry)}</td></tr></tbody></table>`;
+${fieldSections(entry)}${historySection(entry)}${signOffSection(entry)}</td></tr></tbody></table></div>`;
 }
 
 export const taskRecords: Template = (content, entries) => ({
