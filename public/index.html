@@ -25,6 +25,9 @@
         /* A hidden toast waits below the window, and focusing a field could scroll the whole app up to it. */
         overflow: clip;
       }
+      div:has(> [data-testid='list-cell']) {
+        reading-flow: source-order;
+      }
     </style>
   </head>
   <body>

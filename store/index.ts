@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { logbookApi } from './api/logbookApi';
+import type { Topic } from '@/lib/db/transaction';
+import { logbookApi, summaryTags } from './api/logbookApi';
 import { backupSlice } from './backupSlice';
 import { logbook } from './logbook';
 import { preferencesSlice } from './preferencesSlice';
@@ -17,7 +18,19 @@ export const store = configureStore({
     defaults({ serializableCheck: false, immutableCheck: false }).concat(logbookApi.middleware),
 });
 
-logbook.onCommit((topics) => store.dispatch(logbookApi.util.invalidateTags(topics)));
+const SUMMARY_DELAY_MS = 300;
+const staleSummaries = new Set<Topic>();
+
+function refreshSummaries(): void {
+  store.dispatch(logbookApi.util.invalidateTags(summaryTags(staleSummaries)));
+  staleSummaries.clear();
+}
+
+logbook.onCommit((topics) => {
+  store.dispatch(logbookApi.util.invalidateTags(topics));
+  if (staleSummaries.size === 0) setTimeout(refreshSummaries, SUMMARY_DELAY_MS);
+  for (const topic of topics) staleSummaries.add(topic);
+});
 
 export type RootState = ReturnType<typeof store.getState>;
 export type AppDispatch = typeof store.dispatch;

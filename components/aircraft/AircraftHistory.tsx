@@ -7,7 +7,7 @@ import { NewTaskButton } from '@/components/tasks/NewTaskButton';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/States';
 import type { Aircraft } from '@/lib/domain/records';
-import { isFiltered, type TaskFilter } from '@/lib/domain/taskFilter';
+import { historyListing, isFiltered, type TaskFilter } from '@/lib/domain/taskFilter';
 
 interface AircraftHistoryProps {
   aircraft: Aircraft;
@@ -45,7 +45,7 @@ export function AircraftHistory({
         <CategoryChips filter={filter} onChange={setFilter} />
       </ChipRow>
       <TaskList
-        listing={{ grouping: 'aircraft', filter: { ...filter, registration } }}
+        listing={historyListing(registration, filter)}
         empty={
           <EmptyState
             icon="clipboard"

@@ -1,11 +1,25 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { openLoaded } from '@/components/ui/openLoaded';
+import { historyListing } from '@/lib/domain/taskFilter';
 import type { Aircraft } from '@/lib/domain/records';
 import { formatDay } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
+import { store } from '@/store';
+import { aircraftApi } from '@/store/api/aircraftApi';
+import { tasksApi } from '@/store/api/tasksApi';
 import { AircraftIdentity } from './AircraftIdentity';
 import { aircraftRemoval } from './aircraftRemoval';
+
+const ONCE = { subscribe: false };
+
+const openProfile = ({ id, registration }: Aircraft): void =>
+  openLoaded(
+    `/aircraft/${id}`,
+    store.dispatch(aircraftApi.endpoints.aircraft.initiate(id, ONCE)),
+    store.dispatch(tasksApi.endpoints.tasks.initiate(historyListing(registration), ONCE)),
+  );
 
 interface AircraftRowProps {
   aircraft: Aircraft;
@@ -18,7 +32,7 @@ export const AircraftRow = memo(function AircraftRow({ aircraft, lastTaskDay }: 
     <SwipeRow
       id={id}
       name={registration}
-      onOpen={() => router.push(`/aircraft/${id}`)}
+      onOpen={() => openProfile(aircraft)}
       onEdit={() => router.push(`/aircraft/${id}/edit`)}
       {...aircraftRemoval(aircraft)}
     >

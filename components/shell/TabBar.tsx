@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { readableWidth, space, themed, TOUCH, useColors } from '@/lib/theme';
+import { useWarmUp } from './useWarmUp';
 
 const TABS = [
   { route: 'index', name: 'dashboard', icon: 'home' },
@@ -15,38 +16,47 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const current = state.routes[state.index]?.name;
+  useWarmUp(navigation);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, name, icon }) => {
-          const selected = route === current;
-          const color = selected ? colors.action : colors.muted;
-          const label = t(`common.tabs.${name}`);
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
-              {/* As in the system's own tab bars, five labels keep their size so that none is cut. */}
-              <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.route} tab={tab} selected={tab.route === current} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ tab: { route, name, icon }, selected, navigation }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const color = selected ? colors.action : colors.muted;
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+      {/* As in the system's own tab bars, five labels keep their size so that none is cut. */}
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Page } from '@/components/ui/Screen';
 import { space, TOUCH } from '@/lib/theme';
 import { useAfterFold } from './folds';
+import { ListCell } from './ListCell';
 
 interface ListItem {
   key: string;
@@ -20,8 +21,12 @@ interface CardListProps<Item> extends Pick<
   stickyType?: string;
   /** What is being listed, such as a tab or a filter. When it changes, the list starts from the top. */
   subject?: string;
-  empty: ReactNode;
+  /** Shown in place of a list with no items. */
+  empty?: ReactNode;
 }
+
+/** About a card and a half. Each card drawn ahead is one more to redraw when a filter changes. */
+const DRAW_AHEAD = 180;
 
 const keyOf = (item: ListItem): string => item.key;
 const typeOf = (item: ListItem): string | undefined => item.type;
@@ -49,7 +54,7 @@ export function CardList<Item extends ListItem>({
     scrolled.current = false;
   }, [subject]);
 
-  if (items.length === 0) return <Page>{empty}</Page>;
+  if (items.length === 0 && empty) return <Page>{empty}</Page>;
   return (
     <FlashList
       {...list}
@@ -60,6 +65,8 @@ export function CardList<Item extends ListItem>({
       stickyHeaderIndices={sticky}
       onScroll={() => (scrolled.current = true)}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_AHEAD}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

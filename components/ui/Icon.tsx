@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { radius, useColors, type Hue } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -16,7 +16,17 @@ interface IconProps {
 /** Decoration only: the control or text beside it carries the name. */
 export function Icon({ name, size = 22, color }: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={color ?? colors.muted} aria-hidden />;
+  // The launch gate has loaded the font, so this skips the two components with which the library waits for it.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors.muted }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface IconDiscProps {
@@ -35,5 +45,6 @@ export function IconDisc({ name, hue = 'blue', size = 40 }: IconDiscProps): Reac
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily() },
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
 });

@@ -37,7 +37,8 @@ export function OptionList({ searchLabel, optionsFor, selected, onPick, extra }:
         data={options}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
+        initialNumToRender={12}
+        windowSize={5}
         extraData={search}
         renderItem={({ item }) => (
           <Touchable

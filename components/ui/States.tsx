@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/lib/domain/ruleError';
@@ -53,15 +53,21 @@ export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactNod
   );
 }
 
+/** Most queries answer sooner, and a spinner that flashes for one frame only delays them. */
+const SPINNER_AFTER_MS = 250;
+
 export function LoadingState(): ReactNode {
   const { t } = useTranslation();
+  const { action } = useColors();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={useColors().action}
-      style={styles.state}
-    />
+    <View role="progressbar" aria-label={t('common.loading')} style={styles.state}>
+      {slow && <ActivityIndicator aria-hidden size="large" color={action} />}
+    </View>
   );
 }
 

@@ -68,9 +68,20 @@ const config: ToastConfig = {
 /** Clear of the tab bar and of a form's Save button. */
 const ABOVE_BARS = 80;
 
+/** A slide would compete for frames with the screen change that the toast confirms. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_BARS} swipeable={false} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_BARS}
+      swipeable={false}
+      animationConfig={AT_ONCE}
+    />
+  );
 }
 
 const useStyles = themed((colors) =>

@@ -33,7 +33,7 @@ export interface GroupTotals {
 export type ListPosition = Pick<TaskSummary, 'group' | 'startMs' | 'seq'>;
 
 export interface TaskPage {
-  grouping: Grouping;
+  listing: TaskListing;
   tasks: TaskSummary[];
   /** For each group that starts on this page, over all its tasks that match. */
   totals: Record<string, GroupTotals>;
@@ -136,7 +136,7 @@ export async function listTasks(
         : { count: members.length, hours: sumHours(members) };
   }
   return {
-    grouping,
+    listing: { grouping, filter },
     tasks: page,
     totals,
     next: last && following ? { group: last.group, startMs: last.startMs, seq: last.seq } : null,

@@ -40,6 +40,9 @@ const SCHEMAS: { [E in Entity]: () => z.ZodType<Records[E]> } = {
   note: () => noteSchema,
 };
 
+/** Builds an entity's schema ahead of its first use. */
+export const prepareSchema = (entity: Entity): unknown => SCHEMAS[entity]().safeParse({});
+
 /** Checks a record against its one schema, and throws a `RuleError` with each field's first problem. */
 export function checkRecord<E extends Entity>(entity: E, candidate: unknown): Records[E] {
   const result = SCHEMAS[entity]().safeParse(candidate);

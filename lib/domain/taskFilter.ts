@@ -76,3 +76,9 @@ export const toggled = <Value>(values: readonly Value[] | undefined, value: Valu
 
 export const isFiltered = (filter: TaskFilter): boolean =>
   Object.values(filter).some((value?: string | string[]) => !!value?.length);
+
+/** One aircraft's tasks, newest first. */
+export const historyListing = (registration: string, filter: TaskFilter = {}): TaskListing => ({
+  grouping: 'aircraft',
+  filter: { ...filter, registration },
+});

@@ -6,12 +6,12 @@ import {
   saveAircraft,
 } from '@/lib/db/aircraft';
 import { findRecord } from '@/lib/db/recordRows';
-import { logbookApi, reading, writing } from './logbookApi';
+import { logbookApi, reading, summarising, writing } from './logbookApi';
 
 export const aircraftApi = logbookApi.injectEndpoints({
   endpoints: (build) => ({
     fleet: build.query(reading(listAircraft, 'aircraft')),
-    lastTaskDays: build.query(reading(lastTaskDays, 'aircraft', 'task', 'workSession')),
+    lastTaskDays: build.query(summarising(lastTaskDays, 'aircraft', 'task', 'workSession')),
     aircraft: build.query(
       reading(async (db, id: string) => (await findRecord(db, 'aircraft', id)) ?? null, 'aircraft'),
     ),

@@ -15,7 +15,7 @@ type Outcome<Result> = { data: Result } | { error: Failure };
 /** Each feature injects its endpoints. A commit invalidates the tags of the entities that it touched. */
 export const logbookApi = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: [...ENTITIES, 'device'],
+  tagTypes: [...ENTITIES, 'device', 'summary'],
   keepUnusedDataFor: 20,
   endpoints: () => ({}),
 });
@@ -37,6 +37,18 @@ export const reading = <Result, Argument = void>(
 ): Endpoint<NoInfer<Argument>, NoInfer<Result>> & { providesTags: Topic[] } => ({
   queryFn: (argument) => outcomeOf(logbook.read((db) => query(db, argument))),
   providesTags: topics,
+});
+
+export const summaryTags = (topics: Iterable<Topic>): { type: 'summary'; id: Topic }[] =>
+  [...topics].map((id) => ({ type: 'summary', id }));
+
+/** Like `reading`, for counts and charts: these refresh a moment after a commit, so that they never hold up the record just saved. */
+export const summarising = <Result, Argument = void>(
+  query: (db: Db, argument: Argument) => Promise<Result>,
+  ...topics: Topic[]
+): Endpoint<NoInfer<Argument>, NoInfer<Result>> & { providesTags: ReturnType<typeof summaryTags> } => ({
+  ...reading(query),
+  providesTags: summaryTags(topics),
 });
 
 /** A mutation endpoint that runs in one transaction and resolves after its commit. */

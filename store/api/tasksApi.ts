@@ -6,7 +6,7 @@ import { listTasks, totalTasks, type ListPosition, type TaskPage } from '@/lib/d
 import { deleteTask } from '@/lib/db/taskRemoval';
 import type { TaskListing } from '@/lib/domain/taskFilter';
 import { logbook } from '@/store/logbook';
-import { logbookApi, outcomeOf, reading, writing } from './logbookApi';
+import { logbookApi, outcomeOf, reading, summarising, writing } from './logbookApi';
 
 const LISTED = ['task', 'workSession', 'aircraft'] as const;
 
@@ -21,7 +21,7 @@ export const tasksApi = logbookApi.injectEndpoints({
     taskTotals: build.query(reading(totalTasks, ...LISTED)),
     task: build.query(reading(findTask, ...LISTED, 'signOff')),
     partHistory: build.query(reading(partHistory, ...LISTED)),
-    disputes: build.query(reading(listDisputes, 'task', 'workSession', 'signOff')),
+    disputes: build.query(summarising(listDisputes, 'task', 'workSession', 'signOff')),
     completeTask: build.mutation(writing((tx, id: string) => tx.save('task', { id, status: 'completed' }))),
     signOffTask: build.mutation(writing(signOffTask)),
     reopenTask: build.mutation(writing(reopenTask)),

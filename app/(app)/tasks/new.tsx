@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
+import type { RecentWork } from '@/lib/db/recentWork';
 import { newId } from '@/lib/device/newId';
 import { startingPoint } from '@/lib/domain/newTask';
 import { newTaskValues, repeated } from '@/lib/domain/taskForm';
@@ -16,7 +17,11 @@ export default function NewTaskScreen(): ReactNode {
   const { aircraftId, again, resume } =
     useLocalSearchParams<Partial<Record<'aircraftId' | 'again' | 'resume', string>>>();
   const profile = useProfile();
-  const recent = useRecentWorkQuery();
+  const query = useRecentWorkQuery();
+  // Taken once, and not while a save is still refreshing it.
+  const [data, setData] = useState<RecentWork>();
+  if (!data && query.data && !query.isFetching) setData(query.data);
+  const recent = { ...query, data };
   const original = useTaskQuery(again ?? skipToken);
   const [{ id, now }] = useState(() => ({ id: newId(), now: Date.now() }));
   const screen = { title: t('tasks.new'), backTo: '/tasks' };

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { CardList } from '@/components/swipe/CardList';
+import { Page } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
 import type { GroupTotals, TaskPage, TaskSummary } from '@/lib/db/taskList';
 import type { Grouping, TaskListing } from '@/lib/domain/taskFilter';
@@ -15,7 +16,8 @@ type Item = { key: string } & (
 function itemsOf(pages: readonly TaskPage[]): Item[] {
   const items: Item[] = [];
   let current: string | undefined;
-  for (const { grouping, tasks, totals } of pages) {
+  for (const { listing, tasks, totals } of pages) {
+    const { grouping } = listing;
     for (const task of tasks) {
       const { group } = task;
       const groupTotals = totals[group];
@@ -30,7 +32,7 @@ function itemsOf(pages: readonly TaskPage[]): Item[] {
 
 const renderItem = ({ item }: { item: Item }): ReactElement =>
   item.type === 'task' ? (
-    <TaskRow task={item.task} />
+    <TaskRow {...item.task} />
   ) : (
     <GroupHeader grouping={item.grouping} group={item.group} {...item.totals} />
   );
@@ -43,24 +45,22 @@ interface TaskListProps {
 
 /** Tasks under sticky group headers, a page at a time. The last result stays up until the next is ready. */
 export function TaskList({ listing, empty }: TaskListProps): ReactNode {
-  const query = useTasksInfiniteQuery(listing, {
-    selectFromResult: ({ data, error, hasNextPage }) => ({ data, error, hasNextPage }),
-  });
-  const pages = query.data?.pages;
-  const items = useMemo(() => pages && itemsOf(pages), [pages]);
-  return (
-    <Loaded query={{ ...query, data: items }}>
-      {(loaded) => (
-        <CardList
-          items={loaded}
-          renderItem={renderItem}
-          stickyType="header"
-          subject={JSON.stringify(listing)}
-          onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-          empty={empty}
-          testID="task-list"
-        />
-      )}
-    </Loaded>
-  );
+  const query = useTasksInfiniteQuery(listing, { selectFromResult: ({ data, error }) => ({ data, error }) });
+  const { data, fetchNextPage } = query;
+  // Made from the pages alone, so that the rows are not drawn again for a listing that has yet to load.
+  const list = useMemo(() => {
+    const last = data?.pages.at(-1);
+    if (!data || !data.pages[0]?.tasks.length) return undefined;
+    return (
+      <CardList
+        items={itemsOf(data.pages)}
+        renderItem={renderItem}
+        stickyType="header"
+        subject={JSON.stringify(last?.listing)}
+        onEndReached={() => last?.next && void fetchNextPage()}
+        testID="task-list"
+      />
+    );
+  }, [data, fetchNextPage]);
+  return <Loaded query={query}>{() => list ?? <Page>{empty}</Page>}</Loaded>;
 }

@@ -5,6 +5,7 @@ import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
 import { confirmTaskDelete, deleteTaskWithUndo, taskName } from '@/components/tasks/taskRemoval';
 import { Icon } from '@/components/ui/Icon';
+import { openLoaded } from '@/components/ui/openLoaded';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
 import type { TaskSummary } from '@/lib/db/taskList';
@@ -13,6 +14,8 @@ import { joinPresent } from '@/lib/domain/text';
 import { formatDay, formatDaySpan } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { space, useColors } from '@/lib/theme';
+import { store } from '@/store';
+import { tasksApi } from '@/store/api/tasksApi';
 
 /** "14–16 Dec 2026" where the month allows, so that the line does not wrap. */
 const daysOf = ({ firstDay, lastDay }: TaskSummary): string =>
@@ -20,11 +23,7 @@ const daysOf = ({ firstDay, lastDay }: TaskSummary): string =>
     ? `${firstDay.slice(8)}–${formatDay(lastDay)}`
     : formatDaySpan(firstDay, lastDay);
 
-interface TaskRowProps {
-  task: TaskSummary;
-}
-
-export const TaskRow = memo(function TaskRow({ task }: TaskRowProps): ReactNode {
+export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
   const { id, category, status } = task;
   const { icon, hue } = CATEGORY_LOOKS[category];
   const colors = useColors();
@@ -32,7 +31,9 @@ export const TaskRow = memo(function TaskRow({ task }: TaskRowProps): ReactNode 
     <SwipeRow
       id={id}
       name={taskName(task)}
-      onOpen={() => router.push(`/tasks/${id}`)}
+      onOpen={() =>
+        openLoaded(`/tasks/${id}`, store.dispatch(tasksApi.endpoints.task.initiate(id, { subscribe: false })))
+      }
       onEdit={() => router.push(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
       confirmDelete={() => confirmTaskDelete(task)}
       onDelete={() => deleteTaskWithUndo(id)}

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { confirmTaskDelete, deleteTaskWithUndo } from '@/components/tasks/taskRemoval';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Later } from '@/components/ui/Later';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { announceFailure } from '@/components/ui/toasts';
 import type { TaskDetails } from '@/lib/db/taskDetails';
@@ -14,15 +15,13 @@ import { StatusActions } from './StatusActions';
 import { TaskFacts, TaskPictures } from './TaskFacts';
 import { TaskHeading } from './TaskHeading';
 
-const FIRST_SECTIONS = ['work', 'time'] as const;
-const LATER_SECTIONS = ['line', 'base', 'component', 'parts', 'engineer'] as const;
+const FIRST_SECTIONS = ['work'] as const;
+const LATER_SECTIONS = ['time', 'line', 'base', 'component', 'parts', 'engineer'] as const;
 
 export function TaskView(details: TaskDetails): ReactNode {
   const { t } = useTranslation();
   const { task, aircraft, shifts, history, disputedIds } = details;
   const facts = { task, shifts, registration: aircraft?.registration ?? '' };
-  // The first screenful is drawn at once, and what lies under it a moment later.
-  const whole = useDeferredValue(true, false);
 
   async function remove(): Promise<void> {
     if (!(await confirmTaskDelete({ ...task, registration: facts.registration }))) return;
@@ -61,21 +60,19 @@ export function TaskView(details: TaskDetails): ReactNode {
         )}
         <TaskHeading {...details} />
         <TaskFacts {...facts} sections={FIRST_SECTIONS} />
-        {whole && (
-          <>
-            <TaskFacts {...facts} sections={LATER_SECTIONS} />
-            <TaskPictures task={task} />
-            <SignOffHistory history={history} />
-            {task.status !== 'signed' && !task.deleted && (
-              <Button
-                kind="quiet"
-                icon="trash-outline"
-                label={t('common.delete')}
-                onPress={() => void remove().catch(announceFailure)}
-              />
-            )}
-          </>
-        )}
+        <Later>
+          <TaskFacts {...facts} sections={LATER_SECTIONS} />
+          <TaskPictures task={task} />
+          <SignOffHistory history={history} />
+          {task.status !== 'signed' && !task.deleted && (
+            <Button
+              kind="quiet"
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={() => void remove().catch(announceFailure)}
+            />
+          )}
+        </Later>
       </Page>
     </Screen>
   );
