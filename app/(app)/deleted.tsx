@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeletedRow } from '@/components/deleted/DeletedRow';
 import { Button } from '@/components/ui/Button';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { useDeletedQuery } from '@/store/api/deletedApi';
 
 const PAGE = 20;
 
 export default function DeletedScreen(): ReactNode {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const query = useDeletedQuery(limit);
   return (

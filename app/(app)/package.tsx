@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TaskList } from '@/components/tasks/list/TaskList';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -10,12 +9,12 @@ import { EmptyState } from '@/components/ui/States';
 import { StatTile } from '@/components/ui/StatTile';
 import type { TaskFilter } from '@/lib/domain/taskFilter';
 import { joinPresent } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTaskTotalsQuery } from '@/store/api/tasksApi';
 
 /** A check's name, such as "C1", recurs across a fleet, so a package is that name on one aircraft. */
 export default function WorkPackageScreen(): ReactNode {
-  const { t } = useTranslation();
   const { name = '', registration = '' } = useLocalSearchParams<{ name?: string; registration?: string }>();
   const [unsignedOnly, setUnsignedOnly] = useState(false);
   const whole: TaskFilter = { workPackage: name, registration };

@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PartMovementCard } from '@/components/tasks/PartMovementCard';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { MOST_MOVEMENTS } from '@/lib/db/partHistory';
+import { t } from '@/lib/i18n';
 import { usePartHistoryQuery } from '@/store/api/tasksApi';
 
 export default function PartScreen(): ReactNode {
-  const { t } = useTranslation();
   const { serial = '' } = useLocalSearchParams<{ serial?: string }>();
   const query = usePartHistoryQuery(serial);
   return (

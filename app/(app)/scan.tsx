@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScanFlow } from '@/components/scan/ScanFlow';
 import { Button } from '@/components/ui/Button';
 import { LoadedScreen, Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { canRecogniseText } from '@/lib/device/canRecogniseText';
+import { t } from '@/lib/i18n';
 import { useFleetQuery } from '@/store/api/aircraftApi';
 
 export default function ScanScreen(): ReactNode {
-  const { t } = useTranslation();
   const fleet = useFleetQuery();
   if (!canRecogniseText()) {
     return (

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ImportOffer } from '@/components/backup/ImportOffer';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
@@ -11,10 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Txt } from '@/components/ui/Txt';
 import { profileValues, readProfile } from '@/lib/domain/profileForm';
+import { t } from '@/lib/i18n';
 import { useProfile, useSaveProfileMutation } from '@/store/api/profileApi';
 
 export default function OnboardingScreen(): ReactNode {
-  const { t } = useTranslation();
   const editor = useRecordForm(profileValues(), readProfile);
   const [saveProfile] = useSaveProfileMutation();
   if (useProfile()) return <Redirect href="/" />;

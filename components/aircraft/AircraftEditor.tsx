@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { RecordEditor } from '@/components/forms/RecordEditor';
 import { TextField } from '@/components/forms/TextField';
@@ -11,6 +10,7 @@ import { newId } from '@/lib/device/newId';
 import { callSignOf, findByRegistration } from '@/lib/domain/aircraft';
 import { aircraftValues, readAircraft } from '@/lib/domain/aircraftForm';
 import type { Aircraft, Edit } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useFleetQuery, useSaveAircraftMutation } from '@/store/api/aircraftApi';
 import { AircraftIdentityFields } from './AircraftIdentityFields';
 
@@ -19,7 +19,6 @@ interface AircraftEditorProps {
 }
 
 export function AircraftEditor({ aircraft }: AircraftEditorProps): ReactNode {
-  const { t } = useTranslation();
   const [initial] = useState(() => aircraftValues(aircraft ?? { id: newId() }));
   const { data: fleet = [] } = useFleetQuery();
   const [saveAircraft] = useSaveAircraftMutation();

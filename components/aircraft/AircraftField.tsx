@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '@/components/forms/FieldFrame';
 import { useField } from '@/components/forms/FormScope';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { aircraftTypeOf } from '@/lib/domain/aircraft';
 import { joinPresent } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { useAircraftQuery } from '@/store/api/aircraftApi';
 import { AircraftPicker } from './AircraftPicker';
 
@@ -15,7 +15,6 @@ interface AircraftFieldProps extends FieldProps {
 
 /** The form value is an aircraft's id, or ''. */
 export function AircraftField({ blankLabel, ...frame }: AircraftFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange, error } = useField(frame.name);
   const [picking, setPicking] = useState(false);
   const { currentData: chosen } = useAircraftQuery(value, { skip: !value });

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AtaPicker } from '@/components/tasks/AtaPicker';
 import { CategoryChips } from '@/components/tasks/list/FilterChips';
 import { TaskList } from '@/components/tasks/list/TaskList';
@@ -8,6 +7,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/States';
 import type { Aircraft } from '@/lib/domain/records';
 import { historyListing, isFiltered, type TaskFilter } from '@/lib/domain/taskFilter';
+import { t } from '@/lib/i18n';
 
 interface AircraftHistoryProps {
   aircraft: Aircraft;
@@ -16,7 +16,6 @@ interface AircraftHistoryProps {
 export function AircraftHistory({
   aircraft: { id, registration, deleted },
 }: AircraftHistoryProps): ReactNode {
-  const { t } = useTranslation();
   const [filter, setFilter] = useState<TaskFilter>({});
   const [picking, setPicking] = useState(false);
   const chapter = filter.ata && t('tasks.ata', { code: filter.ata });

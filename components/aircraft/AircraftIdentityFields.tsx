@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { useFormScope } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { findByRegistration } from '@/lib/domain/aircraft';
 import type { AircraftValues } from '@/lib/domain/aircraftForm';
+import { t } from '@/lib/i18n';
 import { useFleetQuery } from '@/store/api/aircraftApi';
 
 interface AircraftIdentityFieldsProps {
@@ -15,7 +15,6 @@ interface AircraftIdentityFieldsProps {
 }
 
 export function AircraftIdentityFields({ onUseExisting }: AircraftIdentityFieldsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <TextField code name="registration" label={t('aircraft.registration')} />
@@ -29,7 +28,6 @@ export function AircraftIdentityFields({ onUseExisting }: AircraftIdentityFields
 }
 
 function ExistingAircraftOffer({ onUseExisting }: AircraftIdentityFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const { control } = useFormScope<AircraftValues>().form;
   const [id, typed] = useWatch({ control, name: ['id', 'registration'] });
   const { data: fleet = [] } = useFleetQuery();

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { OptionList, type ListOption } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
 import { aircraftTypeOf, searchFleet } from '@/lib/domain/aircraft';
 import type { Aircraft } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useFleetQuery } from '@/store/api/aircraftApi';
 import { QuickAircraftForm } from './QuickAircraftForm';
 
@@ -24,7 +24,6 @@ const optionOf = (aircraft: Aircraft): ListOption => ({
 
 /** Picks from the fleet. Where an aircraft is required, one can be added without leaving the form. */
 export function AircraftPicker({ selected, blankLabel, onPick, onClose }: AircraftPickerProps): ReactNode {
-  const { t } = useTranslation();
   const fleet = useFleetQuery();
   const [adding, setAdding] = useState<string>();
   const pick = (id: string): void => {

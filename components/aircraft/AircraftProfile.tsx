@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
 import { AircraftNotes } from '@/components/notes/AircraftNotes';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { Aircraft } from '@/lib/domain/records';
 import { joinPresent } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AircraftHistory } from './AircraftHistory';
 import { AircraftIdentity } from './AircraftIdentity';
@@ -22,7 +22,6 @@ interface AircraftProfileProps {
 }
 
 export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
-  const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('history');
   const { id, serialNumber: serial, operator, totalHours: hours, totalCycles: cycles } = aircraft;
   const detail = joinPresent([
@@ -36,13 +35,13 @@ export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
       <IconButton
         icon="print-outline"
         label={t('aircraft.report')}
-        onPress={() => router.push(`/reports?aircraftId=${id}`)}
+        onPress={() => router.navigate(`/reports?aircraftId=${id}`)}
       />
       {!aircraft.deleted && (
         <IconButton
           icon="create-outline"
           label={t('common.edit')}
-          onPress={() => router.push(`/aircraft/${id}/edit`)}
+          onPress={() => router.navigate(`/aircraft/${id}/edit`)}
         />
       )}
     </>

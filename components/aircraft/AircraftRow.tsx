@@ -33,7 +33,7 @@ export const AircraftRow = memo(function AircraftRow({ aircraft, lastTaskDay }: 
       id={id}
       name={registration}
       onOpen={() => openProfile(aircraft)}
-      onEdit={() => router.push(`/aircraft/${id}/edit`)}
+      onEdit={() => router.navigate(`/aircraft/${id}/edit`)}
       {...aircraftRemoval(aircraft)}
     >
       <AircraftIdentity

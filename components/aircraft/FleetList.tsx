@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/swipe/CardList';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Screen';
@@ -8,6 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { EmptyState } from '@/components/ui/States';
 import { searchFleet } from '@/lib/domain/aircraft';
 import type { Aircraft } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { AircraftRow } from './AircraftRow';
 
 interface Item {
@@ -26,7 +26,6 @@ interface FleetListProps {
 }
 
 export function FleetList({ fleet, lastTaskDays }: FleetListProps): ReactNode {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const items = useMemo(
     () =>
@@ -41,7 +40,7 @@ export function FleetList({ fleet, lastTaskDays }: FleetListProps): ReactNode {
     return (
       <Page>
         <EmptyState icon="airplane" title={t('aircraft.empty')} message={t('aircraft.emptyHint')}>
-          <Button icon="add" label={t('aircraft.add')} onPress={() => router.push('/aircraft/new')} />
+          <Button icon="add" label={t('aircraft.add')} onPress={() => router.navigate('/aircraft/new')} />
         </EmptyState>
       </Page>
     );

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormScope } from '@/components/forms/FormScope';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { newId } from '@/lib/device/newId';
 import { aircraftValues, readAircraft } from '@/lib/domain/aircraftForm';
+import { t } from '@/lib/i18n';
 import { useSaveAircraftMutation } from '@/store/api/aircraftApi';
 import { AircraftIdentityFields } from './AircraftIdentityFields';
 
@@ -17,7 +17,6 @@ interface QuickAircraftFormProps {
 
 /** The least that names an aircraft, for use inside a `Sheet`. */
 export function QuickAircraftForm({ registration, onAdded }: QuickAircraftFormProps): ReactNode {
-  const { t } = useTranslation();
   const [initial] = useState(() => aircraftValues({ id: newId(), registration }));
   const editor = useRecordForm(initial, readAircraft);
   const [saveAircraft] = useSaveAircraftMutation();

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { formatMoment, wallAt } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { BackupProgress } from './BackupProgress';
 import { runExport, runImport } from './outcomes';
 
 export function BackupSettings(): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const progress = useAppSelector((state) => state.backup.progress);
   const lastExportAt = useAppSelector((state) => state.preferences.lastExportAt);

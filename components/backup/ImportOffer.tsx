@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { t } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { BackupProgress } from './BackupProgress';
 import { runImport } from './outcomes';
 
 /** For onboarding: a new phone starts from the old one's backup. */
 export function ImportOffer(): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const progress = useAppSelector((state) => state.backup.progress);
   if (progress) return <BackupProgress {...progress} />;

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Line } from '@/components/ui/Line';
 import { Txt } from '@/components/ui/Txt';
 import { formatBucketSpan, type HoursSeries } from '@/lib/domain/buckets';
 import { formatHours, sumHours } from '@/lib/domain/numbers';
+import { t } from '@/lib/i18n';
 
 /** The span of these buckets and their total. Without buckets it keeps its size. */
 export function HoursSummary({ unit, buckets }: HoursSeries): ReactNode {
-  const { t } = useTranslation();
   const [from, to] = [buckets[0]?.from, buckets.at(-1)?.to];
   return (
     <View accessible aria-live="polite">

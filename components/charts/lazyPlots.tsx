@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { t } from '@/lib/i18n';
 import type * as Plots from './plots';
 
 type Chunk = typeof Plots | 'absent' | 'loading' | 'failed';
@@ -36,7 +36,6 @@ export function usePlots(): typeof Plots | undefined {
 
 /** Draws nothing unless the chunk failed to load. */
 export function PlotsFailure(): ReactNode {
-  const { t } = useTranslation();
   if (!useSyncExternalStore(watch, () => chunk === 'failed')) return null;
   return (
     <Notice hue="orange" message={t('charts.failed')}>

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
 import { useToday } from '@/components/ui/useToday';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 
 export function Greeting(): ReactNode {
-  const { t } = useTranslation();
   const name = useProfile()?.name ?? '';
   return (
     <View>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
 import { Line } from '@/components/ui/Line';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -9,12 +8,12 @@ import { StatTile } from '@/components/ui/StatTile';
 import { useToday } from '@/components/ui/useToday';
 import { lastDays } from '@/lib/domain/taskFilter';
 import { CATEGORIES } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { useCategoryCountsQuery } from '@/store/api/analyticsApi';
 
 const DAYS = 30;
 
 export function RecentTasks(): ReactNode {
-  const { t } = useTranslation();
   const range = lastDays(DAYS, useToday());
   const { data: counts, error, refetch } = useCategoryCountsQuery(range);
   return (

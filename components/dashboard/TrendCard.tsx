@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HoursBars } from '@/components/charts/HoursBars';
 import { HoursSummary } from '@/components/charts/HoursSummary';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
@@ -9,10 +8,10 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
 import { NO_HOURS } from '@/lib/domain/buckets';
+import { t } from '@/lib/i18n';
 import { useTrendQuery } from '@/store/api/analyticsApi';
 
 export function TrendCard(): ReactNode {
-  const { t } = useTranslation();
   const { data: trend = NO_HOURS, error, refetch } = useTrendQuery({ range: 'month', today: useToday() });
   return (
     <>
@@ -22,7 +21,7 @@ export function TrendCard(): ReactNode {
       ) : (
         <Card
           accessibilityHint={t('hours.openHours')}
-          onPress={() => router.push('/hours')}
+          onPress={() => router.navigate('/hours')}
           testID="trend-card"
         >
           <HoursSummary {...trend} />

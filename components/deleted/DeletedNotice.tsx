@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { announceFailure } from '@/components/ui/toasts';
 import type { RecordKey } from '@/lib/db/deleted';
+import { t } from '@/lib/i18n';
 import { useRestoreRecordMutation } from '@/store/api/deletedApi';
 
 interface DeletedNoticeProps extends RecordKey {
@@ -11,7 +11,6 @@ interface DeletedNoticeProps extends RecordKey {
 }
 
 export function DeletedNotice({ message, ...key }: DeletedNoticeProps): ReactNode {
-  const { t } = useTranslation();
   const [restore] = useRestoreRecordMutation();
   return (
     <Notice hue="orange" icon="trash" message={message}>

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { announce, announceFailure } from '@/components/ui/toasts';
 import type { DeletedRecord } from '@/lib/db/deleted';
 import { formatDay, today } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { recordTitle } from '@/lib/sync/recordWords';
 import { useRestoreRecordMutation } from '@/store/api/deletedApi';
 
 export function DeletedRow({ entity, record }: DeletedRecord): ReactNode {
-  const { t } = useTranslation();
   const [restore, { isLoading }] = useRestoreRecordMutation();
   const bringBack = (): void =>
     void restore({ entity, id: record.id })

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, TextInput, View, type ScrollView } from 'react-native';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen, type ScreenProps } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { FormScope } from './FormScope';
 import type { RecordForm } from './useRecordForm';
@@ -43,7 +43,6 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...screen
 }: FormScreenProps<Values>): ReactNode {
-  const { t } = useTranslation();
   const page = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const { form, frames, failure, refusals } = of;

@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useInputStyles } from '@/components/ui/Input';
 import { SelectBox } from '@/components/ui/SelectBox';
+import { t } from '@/lib/i18n';
 import { space, TOUCH, useColors } from '@/lib/theme';
 import type { Choice } from './ChoiceField';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -17,7 +17,6 @@ interface PickerFieldProps extends FieldProps {
 
 /** The platform's own picker. On iOS that is a tall wheel, so it unfolds on a tap. */
 export function PickerField({ choices, optional, ...frame }: PickerFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange, error } = useField(frame.name);
   const [unfolded, setUnfolded] = useState(false);
   const input = useInputStyles();

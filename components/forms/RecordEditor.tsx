@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialogs';
 import { goBack, type ScreenProps } from '@/components/ui/Screen';
 import { announce } from '@/components/ui/toasts';
+import { t } from '@/lib/i18n';
 import { useFormScope } from './FormScope';
 import { FormScreen } from './FormScreen';
 import { useBrowserLeave } from './useBrowserLeave';
@@ -31,7 +31,6 @@ export function RecordEditor<Values extends FieldValues, Edit>({
   children,
   ...screen
 }: RecordEditorProps<Values, Edit>): ReactNode {
-  const { t } = useTranslation();
   const editor = useRecordForm(initial, read);
   /** Saved or discarded. */
   const ownRef = useRef(false);
@@ -63,7 +62,6 @@ interface LeaveGuardProps {
 
 /** A component of its own, so that the first keystroke redraws only this. */
 function LeaveGuard({ settledRef }: LeaveGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: useFormScope().form.control });
 
@@ -75,7 +73,7 @@ function LeaveGuard({ settledRef }: LeaveGuardProps): ReactNode {
       cancelLabel: t('common.leave.stay'),
     }));
     return settledRef.current;
-  }, [settledRef, t]);
+  }, [settledRef]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);

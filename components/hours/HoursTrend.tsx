@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
 import { MovableHours } from '@/components/charts/MovableHours';
@@ -10,11 +9,11 @@ import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
 import { NO_HOURS } from '@/lib/domain/buckets';
 import { TREND_RANGES, type TrendRange } from '@/lib/domain/trend';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTrendQuery } from '@/store/api/analyticsApi';
 
 export function HoursTrend(): ReactNode {
-  const { t } = useTranslation();
   const [range, setRange] = useState<TrendRange>('month');
   const { data: trend = NO_HOURS, error, refetch } = useTrendQuery({ range, today: useToday() });
   return (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
@@ -15,6 +14,7 @@ import { formatHours } from '@/lib/domain/numbers';
 import type { Edit } from '@/lib/domain/records';
 import { readSession, sessionValues } from '@/lib/domain/sessionForm';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { useSaveSessionMutation } from '@/store/api/sessionsApi';
 
 interface SessionEditorProps extends Pick<SessionEntry, 'task'> {
@@ -24,7 +24,6 @@ interface SessionEditorProps extends Pick<SessionEntry, 'task'> {
 
 /** A session that is booked to a task keeps that task's aircraft. */
 export function SessionEditor({ title, session, task }: SessionEditorProps): ReactNode {
-  const { t } = useTranslation();
   const [save] = useSaveSessionMutation();
   return (
     <RecordEditor
@@ -52,7 +51,6 @@ export function SessionEditor({ title, session, task }: SessionEditorProps): Rea
 }
 
 export function SignedSession({ session, registration, task }: SessionEntry): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t('hours.edit')} backTo="/hours">
       <Page>
@@ -69,7 +67,7 @@ export function SignedSession({ session, registration, task }: SessionEntry): Re
         <Button
           kind="secondary"
           label={t('hours.openTask')}
-          onPress={() => router.push(`/tasks/${task?.id}`)}
+          onPress={() => router.navigate(`/tasks/${task?.id}`)}
         />
       </Page>
     </Screen>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { STATUS_HUES } from '@/components/tasks/taskLooks';
@@ -13,18 +12,18 @@ import type { SessionEntry } from '@/lib/db/workSessions';
 import { formatHours } from '@/lib/domain/numbers';
 import { joinPresent } from '@/lib/domain/text';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { deletedApi } from '@/store/api/deletedApi';
 import { useAppDispatch } from '@/store/hooks';
 
 export const SessionRow = memo(function SessionRow({ session, registration, task }: SessionEntry): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { id } = session;
   const [date, hours] = [formatDay(session.date), formatHours(session.hours)];
   const name = t('hours.name', { hours, date });
   const about = joinPresent([task?.description, session.note], ' · ');
-  const edit = (): void => router.push(`/hours/${id}`);
-  const open = task ? (): void => router.push(`/tasks/${task.id}`) : edit;
+  const edit = (): void => router.navigate(`/hours/${id}`);
+  const open = task ? (): void => router.navigate(`/tasks/${task.id}`) : edit;
 
   async function mayDelete(): Promise<boolean> {
     if (!task?.signed)

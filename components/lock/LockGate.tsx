@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Coverable, CoveredContext } from '@/components/ui/Coverable';
+import { t } from '@/lib/i18n';
 import { useColors } from '@/lib/theme';
 import { LockScreen } from './LockScreen';
 import { useLockState } from './useLockState';
@@ -34,7 +34,6 @@ export function LockGate({ children }: LockGateProps): ReactNode {
 
 /** iOS shows one modal at a time; elsewhere the latest lies on top. */
 function AboveDialogs({ children }: LockGateProps): ReactNode {
-  const { t } = useTranslation();
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { verifyOwner, verifyOwnerAfresh } from '@/lib/device/ownerCheck';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useAppDispatch } from '@/store/hooks';
 import { changePreferences } from '@/store/preferencesSlice';
@@ -17,7 +17,6 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ away, onUnlocked }: LockScreenProps): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const method = useUnlockMethod();
   const [failed, setFailed] = useState(false);

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { announceFailure } from '@/components/ui/toasts';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { verifyOwner, verifyOwnerAfresh } from '@/lib/device/ownerCheck';
+import { t } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { changePreferences } from '@/store/preferencesSlice';
 import { useUnlockMethod } from './useUnlockMethod';
 
 export function LockSetting(): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const enabled = useAppSelector((state) => state.preferences.lockEnabled);
   const method = useUnlockMethod() ?? 'biometric';

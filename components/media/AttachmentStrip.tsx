@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { announceFailure } from '@/components/ui/toasts';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import { openPdf } from '@/lib/device/openPdf';
+import { t } from '@/lib/i18n';
 import { radius, themed } from '@/lib/theme';
 import { ImageViewer } from './ImageViewer';
 import { useStoredFile } from './useStoredFile';
@@ -21,7 +21,6 @@ interface AttachmentStripProps {
 
 /** Thumbnails that open their image or PDF. It draws nothing when there are none. */
 export function AttachmentStrip({ uris, onRemove }: AttachmentStripProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   if (uris.length === 0) return null;
   return (
@@ -48,7 +47,6 @@ interface ThumbnailProps {
 }
 
 function Thumbnail({ uri, number }: ThumbnailProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const file = useStoredFile(uri);
   const [viewing, setViewing] = useState(false);

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { EmptyState } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 /** Enough to read the small print of an A4 page on a phone. */
@@ -17,7 +17,6 @@ interface ImageViewerProps {
 }
 
 export function ImageViewer({ title, uri, onClose }: ImageViewerProps): ReactNode {
-  const { t } = useTranslation();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [aspect, setAspect] = useState(1);
   const [zoomed, setZoomed] = useState(false);

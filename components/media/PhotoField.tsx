@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '@/components/forms/FieldFrame';
 import { useField, useFormScope } from '@/components/forms/FormScope';
 import { Button } from '@/components/ui/Button';
 import { Line } from '@/components/ui/Line';
+import { t } from '@/lib/i18n';
 import { Avatar } from './Avatar';
 import { PickButtons } from './PickButtons';
 import { useFilePicker } from './useFilePicker';
@@ -17,7 +17,6 @@ interface PhotoFieldProps extends FieldProps {
 
 /** The form value is a `media:` reference, or ''. */
 export function PhotoField({ initials, ...frame }: PhotoFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange, error } = useField(frame.name);
   const picker = useFilePicker({
     form: useFormScope().form,

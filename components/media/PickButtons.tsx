@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { canOpenSystemSettings, openSystemSettings } from '@/lib/device/systemSettings';
+import { t } from '@/lib/i18n';
 import { space, useColors } from '@/lib/theme';
 import type { FilePicker } from './useFilePicker';
 
@@ -24,7 +24,6 @@ export function PickButtons({
   picker: { name, pick, busy, denied, problem },
   allowPdf,
 }: PickButtonsProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={styles.stack}>

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { NoteList } from './NoteList';
 
@@ -12,8 +12,7 @@ interface AircraftNotesProps {
 
 /** The aircraft profile's Notes tab. It scrolls by itself. */
 export function AircraftNotes({ aircraftId }: AircraftNotesProps): ReactNode {
-  const { t } = useTranslation();
-  const add = (): void => router.push({ pathname: '/notes/new', params: { aircraftId } });
+  const add = (): void => router.navigate({ pathname: '/notes/new', params: { aircraftId } });
   return (
     <NoteList
       aircraftId={aircraftId}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { useField } from '@/components/forms/FormScope';
@@ -11,6 +10,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { noteValues, readNote } from '@/lib/domain/noteForm';
 import type { Edit } from '@/lib/domain/records';
 import { codeKey } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useNoteCategoriesQuery, useSaveNoteMutation } from '@/store/api/notesApi';
 
@@ -20,7 +20,6 @@ interface NoteEditorProps {
 }
 
 export function NoteEditor({ title, note }: NoteEditorProps): ReactNode {
-  const { t } = useTranslation();
   const [saveNote] = useSaveNoteMutation();
   return (
     <RecordEditor
@@ -51,7 +50,6 @@ export function NoteEditor({ title, note }: NoteEditorProps): ReactNode {
 
 /** The categories in use, then a few to start from. */
 function CategoryChips(): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange } = useField('category');
   const { data: used = [] } = useNoteCategoriesQuery();
   const suggested = Object.values(t('notes.suggested', { returnObjects: true }));

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '@/components/swipe/CardList';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
@@ -12,6 +11,7 @@ import { Pill } from '@/components/ui/Pill';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
 import type { NoteFilter, NoteSummary } from '@/lib/db/notes';
+import { t } from '@/lib/i18n';
 import { deletedApi } from '@/store/api/deletedApi';
 import { useNotesQuery } from '@/store/api/notesApi';
 import { useAppDispatch } from '@/store/hooks';
@@ -25,7 +25,6 @@ interface NoteListProps extends Omit<NoteFilter, 'limit'> {
 }
 
 export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const query = useNotesQuery({ ...filter, limit });
   const empty = (
@@ -50,7 +49,6 @@ export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode
 }
 
 function NoteRow({ note }: { note: NoteSummary }): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { key: id, title, opening, category, registration, attachments } = note;
 
@@ -64,8 +62,8 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
     <SwipeRow
       id={id}
       name={title}
-      onOpen={() => router.push(`/notes/${id}`)}
-      onEdit={() => router.push(`/notes/${id}/edit`)}
+      onOpen={() => router.navigate(`/notes/${id}`)}
+      onEdit={() => router.navigate(`/notes/${id}/edit`)}
       confirmDelete={() => confirmDelete(t('notes.confirmDelete', { title }), t('notes.deleteHint'))}
       onDelete={remove}
     >

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { IconButton } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { openLink } from '@/lib/device/openLink';
 import { aircraftTypeOf } from '@/lib/domain/aircraft';
 import { splitLinks } from '@/lib/domain/links';
 import type { Note } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useAircraftQuery } from '@/store/api/aircraftApi';
 
 interface NoteViewProps {
@@ -23,9 +23,8 @@ interface NoteViewProps {
 }
 
 export function NoteView({ note }: NoteViewProps): ReactNode {
-  const { t } = useTranslation();
   const { currentData: aircraft } = useAircraftQuery(note.aircraftId ?? '', { skip: !note.aircraftId });
-  const edit = (): void => router.push(`/notes/${note.id}/edit`);
+  const edit = (): void => router.navigate(`/notes/${note.id}/edit`);
   return (
     <Screen
       title={t('notes.note')}
@@ -49,7 +48,7 @@ export function NoteView({ note }: NoteViewProps): ReactNode {
             icon="airplane"
             title={aircraft.registration}
             subtitle={aircraftTypeOf(aircraft)}
-            onPress={aircraft.deleted ? undefined : () => router.push(`/aircraft/${aircraft.id}`)}
+            onPress={aircraft.deleted ? undefined : () => router.navigate(`/aircraft/${aircraft.id}`)}
           />
         )}
         {note.attachmentUris.length > 0 && <SectionLabel>{t('notes.field.attachmentUris')}</SectionLabel>}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useCallback, useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
 import { TextField } from '@/components/forms/TextField';
@@ -12,6 +11,7 @@ import { periodInWords } from '@/lib/domain/expiry';
 import { isRenewable, licencesAmong, type Holding } from '@/lib/domain/holdings';
 import { LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/licenceCategories';
 import type { Credential, Edit } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useSaveCredentialMutation } from '@/store/api/recordsApi';
 import { askToRemind } from '@/store/reminders';
 import { CategoriesField, LicenceExpiryField } from './LicenceFields';
@@ -28,7 +28,6 @@ interface CredentialEditorProps {
 }
 
 export function CredentialEditor({ initial, holdings, holding, renewed }: CredentialEditorProps): ReactNode {
-  const { t } = useTranslation();
   const [saveCredential] = useSaveCredentialMutation();
   const { id, kind } = initial;
   const isRating = kind === 'typeRating';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { usePersonalRecordsQuery, type PersonalRecords } from '@/store/api/recordsApi';
 
 interface EditorLoaderProps {
@@ -10,7 +10,6 @@ interface EditorLoaderProps {
 
 /** Builds an editor once, so that a sync in the background cannot take it away with what was typed. */
 export function EditorLoader({ editorFor }: EditorLoaderProps): ReactNode {
-  const { t } = useTranslation();
   const { data, error, refetch, isFetching } = usePersonalRecordsQuery();
   const [editor, setEditor] = useState<ReactElement | null>();
   if (editor === undefined && data && !isFetching && !error) setEditor(editorFor(data));

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
 import { TextField } from '@/components/forms/TextField';
 import { employmentValues, readEmployment } from '@/lib/domain/employmentForm';
 import type { Edit } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useSaveEmploymentMutation } from '@/store/api/recordsApi';
 import { tabPath } from './recordTabs';
 
@@ -13,7 +13,6 @@ interface EmploymentEditorProps {
 }
 
 export function EmploymentEditor({ job }: EmploymentEditorProps): ReactNode {
-  const { t } = useTranslation();
   const [saveEmployment] = useSaveEmploymentMutation();
   return (
     <RecordEditor

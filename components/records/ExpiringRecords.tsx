@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { needingAttention } from '@/lib/domain/holdings';
 import { joinPresent } from '@/lib/domain/text';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { usePersonalRecordsQuery } from '@/store/api/recordsApi';
 import { openRecord, TAB_LOOKS } from './recordTabs';
@@ -23,7 +23,6 @@ const EACH_TIME = 20;
 
 /** The Dashboard's list of what has expired or soon will. */
 export function ExpiringRecords(): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <SectionLabel>{t('records.expiring.heading')}</SectionLabel>
@@ -33,7 +32,6 @@ export function ExpiringRecords(): ReactNode {
 }
 
 function DueList(): ReactNode {
-  const { t } = useTranslation();
   const outlook = useOutlook();
   const { data, error, refetch } = usePersonalRecordsQuery();
   const [limit, setLimit] = useState(AT_FIRST);

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { RECORD_TABS, type RecordTab } from './recordTabs';
 
@@ -14,7 +14,6 @@ interface KindChipsProps {
 }
 
 export function KindChips({ selected, onSelect }: KindChipsProps): ReactNode {
-  const { t } = useTranslation();
   const row = useRef<ScrollView>(null);
   const starts = useRef<Partial<Record<RecordTab, number>>>({});
   const reveal = (tab: RecordTab): void =>

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { useField, useFormScope } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
@@ -8,6 +7,7 @@ import { Line } from '@/components/ui/Line';
 import { suggestedExpiry, type CredentialValues } from '@/lib/domain/credentialForm';
 import { categoriesIn, categoryText, toggled } from '@/lib/domain/licenceCategories';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 
 interface CategoriesFieldProps {
   offered: readonly string[];
@@ -15,7 +15,6 @@ interface CategoriesFieldProps {
 
 /** The text is the value. The chips only write into it, so any category can be typed. */
 export function CategoriesField({ offered }: CategoriesFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange } = useField('category');
   const chosen = categoriesIn(value);
   return (
@@ -48,7 +47,6 @@ interface LicenceExpiryFieldProps {
 
 /** A new licence is only offered five years, since some, such as the FAA's, never expire. */
 export function LicenceExpiryField({ suggested }: LicenceExpiryFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { form } = useFormScope<CredentialValues>();
   const suggestion = suggestedExpiry(useField('issueDate').value);
   const expiry = useField('expiryDate');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Txt } from '@/components/ui/Txt';
 import { experienceOn } from '@/lib/domain/experience';
+import { t } from '@/lib/i18n';
 import { useWorkByModelQuery } from '@/store/api/recordsApi';
 
 interface RatingExperienceProps {
@@ -11,7 +11,6 @@ interface RatingExperienceProps {
 
 /** Figures only: whether they keep a privilege is for the authority to say. All cards share one query. */
 export function RatingExperience({ models, today }: RatingExperienceProps): ReactNode {
-  const { t } = useTranslation();
   const { data: work, error } = useWorkByModelQuery(today);
   const found = work && !error ? experienceOn(models, work) : undefined;
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { useField, useFormScope } from '@/components/forms/FormScope';
 import { PickerField } from '@/components/forms/PickerField';
@@ -10,6 +9,7 @@ import type { Holding } from '@/lib/domain/holdings';
 import { categoriesIn, LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/licenceCategories';
 import { messageOf } from '@/lib/domain/ruleError';
 import { codeKey } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { useAircraftModelsQuery } from '@/store/api/recordsApi';
 import { CategoriesField } from './LicenceFields';
 import { nameOf } from './removal';
@@ -20,7 +20,6 @@ interface EndorsementFieldsProps {
 
 /** The licence that a rating is on, and which of that licence's categories it is in. */
 export function EndorsementFields({ licences }: EndorsementFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const linkedAtFirst = useFormScope<CredentialValues>().form.formState.defaultValues?.licenceId;
   const licenceId = useField('licenceId').value;
   const choices = licences.map(({ id, current }) => ({ value: id, label: nameOf(current) }));
@@ -40,7 +39,6 @@ export function EndorsementFields({ licences }: EndorsementFieldsProps): ReactNo
 }
 
 export function CoveredModelsField(): ReactNode {
-  const { t } = useTranslation();
   const { data: inLogbook, error: failure } = useAircraftModelsQuery();
   const { value: covered, onChange, error } = useField<string[]>('coveredModels');
   const models = new Map([...(inLogbook ?? []), ...covered].map((model) => [codeKey(model), model]));

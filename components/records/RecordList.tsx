@@ -1,11 +1,11 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/swipe/CardList';
 import { SwipeHint } from '@/components/swipe/SwipeHint';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
 import type { Holding } from '@/lib/domain/holdings';
 import type { Credential, Employment } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import type { PersonalRecords } from '@/store/api/recordsApi';
 import { EmploymentRow, HoldingRow, PeriodRow, periodRowId } from './RecordRows';
 import { openNewRecord, TAB_LOOKS, type RecordTab } from './recordTabs';
@@ -44,7 +44,6 @@ interface RecordListProps {
 }
 
 export function RecordList({ records, tab }: RecordListProps): ReactNode {
-  const { t } = useTranslation();
   const outlook = useOutlook();
   const items = useMemo(() => itemsOf(records, tab), [records, tab]);
 

@@ -1,11 +1,11 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { announceFailure } from '@/components/ui/toasts';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import {
   askToRemind,
@@ -20,7 +20,6 @@ const useReminderStatus = (): ReminderStatus | undefined =>
 
 /** Whether this device will remind the user, and what to do if not. */
 export function ReminderNotice(): ReactNode {
-  const { t } = useTranslation();
   const status = useReminderStatus();
   if (!status) return null;
   const { state, next, cause = '' } = status;

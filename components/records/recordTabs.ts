@@ -22,6 +22,5 @@ export const tabNamed = (name: unknown): RecordTab => RECORD_TABS.find((tab) => 
 export const tabPath = (tab: RecordTab): string => `/records?tab=${tab}`;
 export const renewalPath = (periodId: string): string => `/records/new?renews=${periodId}`;
 
-// `navigate` and not `push`, so that a double tap opens one editor.
 export const openRecord = (id: string): void => router.navigate(`/records/${id}`);
 export const openNewRecord = (tab: RecordTab): void => router.navigate(`/records/new?kind=${tab}`);

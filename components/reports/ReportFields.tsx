@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { useField } from '@/components/forms/FormScope';
@@ -8,10 +7,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Line } from '@/components/ui/Line';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { CATEGORIES, type Category } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { categoriesIn, REPORT_FORMATS, type ReportFormat } from '@/lib/reports/request';
 
 export function FormatField(): ReactNode {
-  const { t } = useTranslation();
   const { value } = useField<ReportFormat>('format');
   return (
     <ChoiceField
@@ -24,7 +23,6 @@ export function FormatField(): ReactNode {
 }
 
 export function CategoriesField(): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange, error } = useField('categories');
   const chosen = categoriesIn(value);
   const toggle = (category: Category): void =>
@@ -50,7 +48,6 @@ export function CategoriesField(): ReactNode {
 }
 
 export function DraftsField(): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange } = useField('drafts');
   return (
     <ToggleRow

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldFrame';
@@ -8,6 +7,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { t } from '@/lib/i18n';
 import { initialReportValues, readReportValues } from '@/lib/reports/request';
 import { CategoriesField, DraftsField, FormatField } from './ReportFields';
 import { TaskCount } from './TaskCount';
@@ -17,7 +17,6 @@ interface ReportFormProps {
 }
 
 export function ReportForm({ aircraftId }: ReportFormProps): ReactNode {
-  const { t } = useTranslation();
   const editor = useRecordForm(initialReportValues(aircraftId), readReportValues);
   const preview = (): void =>
     void editor.submit(async (values) => {

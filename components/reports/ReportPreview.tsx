@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorState, LoadingState } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import type { ReportRequest } from '@/lib/reports/request';
 import { useReportQuery } from '@/store/api/reportsApi';
 import { ReportViewer } from './ReportViewer';
@@ -12,7 +12,6 @@ interface ReportPreviewProps {
 }
 
 export function ReportPreview({ request, backTo }: ReportPreviewProps): ReactNode {
-  const { t } = useTranslation();
   const { currentData: report, error, refetch } = useReportQuery(request);
   if (report) return <ReportViewer report={report} backTo={backTo} />;
   return (

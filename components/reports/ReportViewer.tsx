@@ -1,5 +1,4 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { CoveredContext } from '@/components/ui/Coverable';
 import { Line } from '@/components/ui/Line';
@@ -7,6 +6,7 @@ import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import { announceFailure } from '@/components/ui/toasts';
 import { makeReportPdf, type ReportPdf } from '@/lib/device/reportPdf';
+import { t } from '@/lib/i18n';
 import type { Report } from '@/lib/reports/report';
 
 export interface ReportViewerProps {
@@ -16,7 +16,6 @@ export interface ReportViewerProps {
 
 /** Makes the PDF and opens it in the system's preview. Behind that wait Share and a way to look again. */
 export function ReportViewer({ report, backTo }: ReportViewerProps): ReactNode {
-  const { t } = useTranslation();
   const [{ pdf, error }, setOutcome] = useState<{ pdf?: ReportPdf; error?: unknown }>({});
   const [attempt, setAttempt] = useState(0);
 
@@ -57,7 +56,6 @@ interface PdfButtonsProps {
 }
 
 function PdfButtons({ pdf }: PdfButtonsProps): ReactNode {
-  const { t } = useTranslation();
   const covered = use(CoveredContext);
   const previewed = useRef(false);
 

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { browserHtml } from '@/lib/reports/printers';
 import { a4 } from '@/lib/reports/report';
 import type { ReportViewerProps } from './ReportViewer';
@@ -19,7 +19,6 @@ function printFrame(frame: HTMLIFrameElement | null, name: string): void {
 
 /** Shows the report in a frame that runs no script, and prints that same frame. */
 export function ReportViewer({ report, backTo }: ReportViewerProps): ReactNode {
-  const { t } = useTranslation();
   const frame = useRef<HTMLIFrameElement>(null);
   const html = useMemo(() => browserHtml(report), [report]);
   const [room, setRoom] = useState(0);

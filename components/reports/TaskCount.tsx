@@ -1,18 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormScope } from '@/components/forms/FormScope';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { messageOf } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
 import { refusalOf, requestIfValid, type ReportValues } from '@/lib/reports/request';
 import { useReportTaskCountQuery } from '@/store/api/reportsApi';
 
 /** Says how many tasks the form selects, or that they are too many, before any is read. */
 export function TaskCount(): ReactNode {
-  const { t } = useTranslation();
   const { control } = useFormScope<ReportValues>().form;
   const request = useWatch({ control, compute: requestIfValid });
   const { data: found, error } = useReportTaskCountQuery(request ?? skipToken);

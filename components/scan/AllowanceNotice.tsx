@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Loaded } from '@/components/ui/States';
 import { FREE_SCAN_SAVES } from '@/lib/billing/entitlement';
+import { t } from '@/lib/i18n';
 import { useScanAllowanceQuery } from '@/store/api/scanApi';
 
 export function AllowanceNotice(): ReactNode {
-  const { t } = useTranslation();
   const allowance = useScanAllowanceQuery();
   return (
     <Loaded query={allowance}>

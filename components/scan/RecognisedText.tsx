@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 interface RecognisedTextProps {
@@ -14,7 +14,6 @@ interface RecognisedTextProps {
 
 /** Selectable, so that a description can be copied from it. */
 export function RecognisedText({ pages, pageTexts }: RecognisedTextProps): ReactNode {
-  const { t } = useTranslation();
   if (!pageTexts.some(Boolean)) {
     return (
       <Notice hue="orange" message={t('scan.review.noText')}>

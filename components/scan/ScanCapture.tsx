@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { PickButtons } from '@/components/media/PickButtons';
 import { useFilePicker, type FileSource } from '@/components/media/useFilePicker';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { ATTACHMENT_LIMIT } from '@/lib/domain/schemas/fields';
+import { t } from '@/lib/i18n';
 import { AllowanceNotice } from './AllowanceNotice';
 
 /** About 170 dots an inch on A4: enough for small print, and quick to read. */
@@ -22,7 +22,6 @@ interface ScanCaptureProps {
 }
 
 export function ScanCapture({ pages, failure, onChange, onRead }: ScanCaptureProps): ReactNode {
-  const { t } = useTranslation();
   const source = useRef<FileSource>(undefined);
   const picker = useFilePicker({
     name: 'scanImageUris',

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { useTaskValue } from '@/components/tasks/editor/useTaskValue';
 import { newId } from '@/lib/device/newId';
 import type { Aircraft } from '@/lib/domain/records';
 import { taskValues, type TaskValues } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
 import type { CardReading } from '@/lib/scan/readCard';
 import { useProfile } from '@/store/api/profileApi';
 import { RecognisedText } from './RecognisedText';
@@ -19,7 +19,6 @@ interface ScanReviewProps {
 }
 
 export function ScanReview({ pages, reading, fleet, onEdited }: ScanReviewProps): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   const { registration, dates, ...fields } = reading.proposals;
   const [initial] = useState<TaskValues>(() => ({

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Loaded } from '@/components/ui/States';
 import { FREE_SCAN_SAVES } from '@/lib/billing/entitlement';
+import { t } from '@/lib/i18n';
 import { useScanAllowanceQuery } from '@/store/api/scanApi';
 import { useUnlock } from './useUnlock';
 
 /** The Scanning section of Settings. */
 export function UnlockRows(): ReactNode {
-  const { t } = useTranslation();
   const allowance = useScanAllowanceQuery();
   const unlock = useUnlock();
   return (

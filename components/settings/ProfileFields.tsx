@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { useField } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
@@ -7,9 +6,9 @@ import { PhotoField } from '@/components/media/PhotoField';
 import { Card } from '@/components/ui/Card';
 import { initialsOf } from '@/lib/domain/text';
 import { ROLES } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 
 export function ProfileFields(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card>
       <TextField name="name" label={t('settings.name')} autoCapitalize="words" autoComplete="name" />
@@ -32,7 +31,6 @@ export function ProfileFields(): ReactNode {
 
 /** Apart from the rest, so that typing the name redraws only the initials. */
 function ProfilePhotoField(): ReactNode {
-  const { t } = useTranslation();
   return (
     <PhotoField name="photoUri" label={t('settings.photo')} initials={initialsOf(useField('name').value)} />
   );

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/media/Avatar';
 import { Row } from '@/components/ui/Row';
 import { initialsOf, joinPresent } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 
 export function ProfileRow(): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   if (!profile) return null;
   return (
@@ -15,14 +14,13 @@ export function ProfileRow(): ReactNode {
       leading={<Avatar uri={profile.photoUri} initials={initialsOf(profile.name)} size={56} />}
       title={profile.name}
       subtitle={joinPresent([t(`terms.role.${profile.role}`), profile.licenceNumber])}
-      onPress={() => router.push('/settings/profile')}
+      onPress={() => router.navigate('/settings/profile')}
       testID="open-profile"
     />
   );
 }
 
 export function ReminderDaysRow(): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   if (!profile) return null;
   return (
@@ -31,7 +29,7 @@ export function ReminderDaysRow(): ReactNode {
       hue="orange"
       title={t('settings.warning')}
       subtitle={t('settings.warningDays', { count: profile.reminderDays })}
-      onPress={() => router.push('/settings/reminders')}
+      onPress={() => router.navigate('/settings/reminders')}
       testID="open-reminder-days"
     />
   );

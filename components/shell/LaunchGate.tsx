@@ -1,8 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ErrorState } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { CODE_FONT } from '@/lib/theme';
 import { useProfileQuery } from '@/store/api/profileApi';
 import { sweepKilledImport } from '@/store/backupSlice';
@@ -21,7 +21,6 @@ interface LaunchGateProps {
 
 /** Shows nothing until the settings are read and the logbook is open. One that fails to open is never taken as empty. */
 export function LaunchGate({ children }: LaunchGateProps): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useProfileQuery();
   const loaded = useAppSelector((state) => state.preferences.loaded);

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { t } from '@/lib/i18n';
 import { readableWidth, space, themed, TOUCH, useColors } from '@/lib/theme';
 import { useWarmUp } from './useWarmUp';
 
@@ -36,7 +36,6 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 }
 
 const Tab = memo(function Tab({ tab: { route, name, icon }, selected, navigation }: TabProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const color = selected ? colors.action : colors.muted;

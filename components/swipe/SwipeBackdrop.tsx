@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -11,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { radius, space, useColors } from '@/lib/theme';
 import { FOLD_MS } from './folds';
 import { armedAction, type SwipeAction } from './useSwipeGesture';
@@ -27,7 +27,6 @@ interface SwipeBackdropProps {
 
 /** The action that a moving row uncovers: a tint at first, and a solid fill once letting go would act. */
 export function SwipeBackdrop({ offset, onHeight }: SwipeBackdropProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const [action, setAction] = useState<SwipeAction>();
   const [armed, setArmed] = useState(false);

@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { radius, space, themed, useColors } from '@/lib/theme';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { changePreferences } from '@/store/preferencesSlice';
 
 /** Explains the gesture above the first list that has rows, and never again. */
 export function SwipeHint(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const dispatch = useAppDispatch();

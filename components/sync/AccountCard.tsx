@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact, Facts } from '@/components/ui/Fact';
 import { Line } from '@/components/ui/Line';
 import { announce, announceFailure } from '@/components/ui/toasts';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { statusOf, type SyncFacts } from '@/lib/sync/status';
 import { changeAccount, retrySync } from '@/store/syncControl';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -18,7 +18,6 @@ interface AccountCardProps {
 }
 
 export function AccountCard({ facts }: AccountCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card>
       <Line spread>
@@ -31,19 +30,18 @@ export function AccountCard({ facts }: AccountCardProps): ReactNode {
 }
 
 function SignedOut(): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <Txt variant="small" tone="muted">
         {t('sync.signedOutHint')}
       </Txt>
       <Line>
-        <Button grow label={t('sync.account.signIn')} onPress={() => router.push('/settings/account')} />
+        <Button grow label={t('sync.account.signIn')} onPress={() => router.navigate('/settings/account')} />
         <Button
           grow
           kind="secondary"
           label={t('sync.account.create')}
-          onPress={() => router.push('/settings/account?mode=create')}
+          onPress={() => router.navigate('/settings/account?mode=create')}
         />
       </Line>
     </>
@@ -51,7 +49,6 @@ function SignedOut(): ReactNode {
 }
 
 function SignedIn({ facts }: AccountCardProps): ReactNode {
-  const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
   const { email = '', server } = facts.account ?? {};
   const signOut = (): void =>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormScope } from '@/components/forms/FormScope';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { announce } from '@/components/ui/toasts';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { changeAccount } from '@/store/syncControl';
 import { PasswordField } from './PasswordField';
 
@@ -16,7 +16,6 @@ interface DeleteAccountSheetProps {
 }
 
 export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps): ReactNode {
-  const { t } = useTranslation();
   const editor = useRecordForm({ password: '' });
   const remove = (): void =>
     void editor.submit(async ({ password }) => {

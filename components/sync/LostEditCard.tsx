@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirmDelete } from '@/components/ui/dialogs';
@@ -8,6 +7,7 @@ import { Line } from '@/components/ui/Line';
 import { announce, announceFailure } from '@/components/ui/toasts';
 import { Txt } from '@/components/ui/Txt';
 import { formatMoment, wallAt } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import type { LostEdit } from '@/lib/sync/lostEdits';
 import { differences, recordTitle, type NamesById } from '@/lib/sync/recordWords';
 import { useDiscardLostEditMutation, useRestoreLostEditMutation } from '@/store/api/lostEditsApi';
@@ -18,7 +18,6 @@ interface LostEditCardProps {
 }
 
 export function LostEditCard({ edit: { seq, entity, lost, current }, names }: LostEditCardProps): ReactNode {
-  const { t } = useTranslation();
   const [restoreEdit, { isLoading }] = useRestoreLostEditMutation();
   const [discardEdit] = useDiscardLostEditMutation();
   const changed = differences(lost, current, names);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/forms/TextField';
+import { t } from '@/lib/i18n';
 
 interface PasswordFieldProps {
   isNew?: boolean;
@@ -8,7 +8,6 @@ interface PasswordFieldProps {
 }
 
 export function PasswordField({ isNew, onSubmit }: PasswordFieldProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <TextField
       name="password"

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { useRecordForm } from '@/components/forms/useRecordForm';
@@ -9,7 +8,7 @@ import { ask } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { suggestedServer } from '@/lib/device/suggestedServer';
-import { t as translate } from '@/lib/i18n';
+import { t } from '@/lib/i18n';
 import { readAccountForm, type AccountForm } from '@/lib/sync/accountForm';
 import { isSameAccount, type AccountName } from '@/lib/sync/link';
 import { changeAccount } from '@/store/syncControl';
@@ -23,15 +22,14 @@ interface SignInFormProps {
 
 async function confirmUpload(from: AccountName, { server, email }: AccountName): Promise<boolean> {
   const answer = await ask({
-    title: translate('sync.account.changeTitle'),
-    message: translate('sync.account.changeMessage', { from, to: { server, email } }),
-    answers: [{ value: 'upload', label: translate('sync.account.changeConfirm') }],
+    title: t('sync.account.changeTitle'),
+    message: t('sync.account.changeMessage', { from, to: { server, email } }),
+    answers: [{ value: 'upload', label: t('sync.account.changeConfirm') }],
   });
   return answer === 'upload';
 }
 
 export function SignInForm({ last, startsAsNew }: SignInFormProps): ReactNode {
-  const { t } = useTranslation();
   const [isNew, setIsNew] = useState(startsAsNew);
   const [isWaiting, setIsWaiting] = useState(false);
   const editor = useRecordForm<AccountForm>(

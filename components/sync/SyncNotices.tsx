@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/ui/Fact';
 import { Notice } from '@/components/ui/Notice';
+import { t } from '@/lib/i18n';
 import type { SyncFacts } from '@/lib/sync/status';
 
 interface SyncNoticesProps {
@@ -10,7 +10,6 @@ interface SyncNoticesProps {
 
 /** Why the last round failed, and whatever sync has set aside. */
 export function SyncNotices({ facts }: SyncNoticesProps): ReactNode {
-  const { t } = useTranslation();
   const { failure, rejectedRecords, rejections, refusedFiles, missingFiles, unreadableRecords } = facts;
   return (
     <>

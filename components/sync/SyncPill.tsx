@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
+import { t } from '@/lib/i18n';
 import { statusOf, statusText, type SyncFacts } from '@/lib/sync/status';
 import { TOUCH } from '@/lib/theme';
 import { useAppSelector } from '@/store/hooks';
@@ -21,14 +21,13 @@ export function StatusPill({ facts }: StatusPillProps): ReactNode {
 
 /** For a title bar. It shows only while sync is on, and leads to where the status can be acted on. */
 export function SyncPill(): ReactNode {
-  const { t } = useTranslation();
   const facts = useAppSelector((state) => state.sync.facts);
   if (!facts) return null;
   return (
     <Touchable
       role="button"
       aria-label={t('sync.status.label', { status: statusText(statusOf(facts)) })}
-      onPress={() => router.push(facts.isSignedIn ? '/settings/sync' : '/settings/account')}
+      onPress={() => router.navigate(facts.isSignedIn ? '/settings/sync' : '/settings/account')}
       style={styles.target}
     >
       <StatusPill facts={facts} />

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
+import { t } from '@/lib/i18n';
 import { useLostEditCountQuery } from '@/store/api/lostEditsApi';
 import { useAppSelector } from '@/store/hooks';
 import { AccountCard } from './AccountCard';
 import { SyncToggle } from './SyncToggle';
 
 export function SyncSection(): ReactNode {
-  const { t } = useTranslation();
   const facts = useAppSelector((state) => state.sync.facts);
   const { data: count = 0 } = useLostEditCountQuery();
   return (
@@ -21,7 +20,7 @@ export function SyncSection(): ReactNode {
           hue="orange"
           title={t('sync.lostEdits.title')}
           subtitle={t('sync.lostEdits.count', { count })}
-          onPress={() => router.push('/settings/overwritten')}
+          onPress={() => router.navigate('/settings/overwritten')}
           testID="open-overwritten"
         />
       )}

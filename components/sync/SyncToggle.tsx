@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { announceFailure } from '@/components/ui/toasts';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { t } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setSyncEnabled } from '@/store/syncControl';
 import { signInDue } from '@/store/syncSlice';
@@ -12,7 +12,6 @@ interface SyncToggleProps {
 }
 
 export function SyncToggle({ asOffer }: SyncToggleProps): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector((state) => state.preferences.syncEnabled);
   const change = async (on: boolean): Promise<void> => {

@@ -17,6 +17,6 @@ export function useSync(): void {
   useEffect(() => {
     if (!isSignInDue) return;
     dispatch(signInDue(false));
-    router.push('/settings/account');
+    router.navigate('/settings/account');
   }, [isSignInDue, dispatch]);
 }

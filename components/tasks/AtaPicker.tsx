@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionList, type ListOption } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { ataReferenceIn, searchAta } from '@/lib/domain/ata';
+import { t } from '@/lib/i18n';
 import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
 
 interface AtaPickerProps {
@@ -14,7 +14,6 @@ interface AtaPickerProps {
 }
 
 export function AtaPicker({ selected, onPick, onClose }: AtaPickerProps): ReactNode {
-  const { t } = useTranslation();
   const recent = useRecentWorkQuery().data?.chapters ?? [];
   const optionsFor = (search: string): ListOption[] =>
     searchAta(search, recent).map(({ code, title }) => ({

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
+import { t } from '@/lib/i18n';
 import { space, themed } from '@/lib/theme';
 
 interface NewTaskButtonProps {
@@ -11,14 +11,13 @@ interface NewTaskButtonProps {
 
 /** Floats where the thumb of the hand that holds the phone finds it. */
 export function NewTaskButton({ aircraftId }: NewTaskButtonProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <IconButton
       filled
       icon="add"
       label={t('tasks.new')}
-      onPress={() => router.push(aircraftId ? `/tasks/new?aircraftId=${aircraftId}` : '/tasks/new')}
+      onPress={() => router.navigate(aircraftId ? `/tasks/new?aircraftId=${aircraftId}` : '/tasks/new')}
       style={styles.button}
     />
   );

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import type { PartMovement } from '@/lib/db/partHistory';
 import { taskFieldText } from '@/lib/domain/taskPresentation';
 import { joinPresent } from '@/lib/domain/text';
 import { formatMoment } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { STATUS_HUES } from './taskLooks';
 
 const LOOKS = {
@@ -20,10 +20,9 @@ const LOOKS = {
 } as const;
 
 export function PartMovementCard({ task, registration, direction }: PartMovement): ReactNode {
-  const { t } = useTranslation();
   const number = direction === 'off' ? task.partNumberOff : (task.partNumberOn ?? task.partNumberOff);
   return (
-    <Card onPress={() => router.push(`/tasks/${task.id}`)} testID={`row-${task.id}`}>
+    <Card onPress={() => router.navigate(`/tasks/${task.id}`)} testID={`row-${task.id}`}>
       <Line>
         <IconDisc {...LOOKS[task.workDone ? 'both' : direction]} />
         <Txt variant="strong" style={styles.title}>

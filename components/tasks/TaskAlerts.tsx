@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { UnsavedForm } from '@/lib/db/unsavedForms';
 import { excerpt } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
 import { useDisputesQuery } from '@/store/api/tasksApi';
 import { UnsavedFormOffer } from './UnsavedFormOffer';
@@ -14,7 +14,6 @@ const editorOf = ({ key, isNew, values }: UnsavedForm): string =>
 
 /** For the Dashboard: signings that were overwritten, and the latest form that was left unsaved. */
 export function TaskAlerts(): ReactNode {
-  const { t } = useTranslation();
   const { data: disputes = [] } = useDisputesQuery();
   const { data: [unsaved] = [] } = useUnsavedFormsQuery();
   return (
@@ -26,10 +25,10 @@ export function TaskAlerts(): ReactNode {
           message={t('tasks.dispute.alert', { registration, description: excerpt(description) })}
           testID="dispute"
         >
-          <Button label={t('tasks.dispute.review')} onPress={() => router.push(`/tasks/${taskId}`)} />
+          <Button label={t('tasks.dispute.review')} onPress={() => router.navigate(`/tasks/${taskId}`)} />
         </Notice>
       ))}
-      {unsaved && <UnsavedFormOffer form={unsaved} onResume={() => router.push(editorOf(unsaved))} />}
+      {unsaved && <UnsavedFormOffer form={unsaved} onResume={() => router.navigate(editorOf(unsaved))} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +6,7 @@ import { announceFailure } from '@/components/ui/toasts';
 import type { UnsavedForm } from '@/lib/db/unsavedForms';
 import { excerpt } from '@/lib/domain/text';
 import { formatMoment } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { useDropUnsavedFormMutation } from '@/store/api/taskEditorApi';
 
 interface UnsavedFormOfferProps {
@@ -15,7 +15,6 @@ interface UnsavedFormOfferProps {
 }
 
 export function UnsavedFormOffer({ form, onResume }: UnsavedFormOfferProps): ReactNode {
-  const { t } = useTranslation();
   const [drop] = useDropUnsavedFormMutation();
   const description = excerpt(form.values.description) || t('tasks.editor.noDescription');
   const message = t(form.isNew ? 'tasks.editor.unsavedNew' : 'tasks.editor.unsavedEdit', {

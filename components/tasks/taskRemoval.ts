@@ -17,7 +17,7 @@ export async function confirmTaskDelete(task: NamedTask): Promise<boolean> {
   if (task.status !== 'signed') return confirmDelete(t('tasks.delete.title'), taskName(task));
   const answers = [{ value: 'open', label: t('tasks.delete.open') }];
   if (await ask({ title: t('tasks.delete.signedTitle'), message: t('tasks.delete.signedMessage'), answers }))
-    router.push(`/tasks/${task.id}`);
+    router.navigate(`/tasks/${task.id}`);
   return false;
 }
 

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { clockOf, dayOf, formatDay, wallAt } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { IconButton } from './Button';
 import type { DateInputProps } from './DateInput.types';
 import { Line } from './Line';
@@ -21,7 +21,6 @@ export function DateInput({
   invalid,
   testID,
 }: DateInputProps): ReactNode {
-  const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState<Part>();
 
   const stored = (wall: string): string => (withTime ? wall : dayOf(wall));

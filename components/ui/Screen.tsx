@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/lib/i18n';
 import { readableWidth, space, themed, TOUCH } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Loaded, type QueryState } from './States';
@@ -38,7 +38,6 @@ export function Screen({
   footer,
   children,
 }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -21,7 +21,6 @@ export function SearchField({
   onChange,
   testID = 'field-search',
 }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.frame}>

@@ -1,7 +1,7 @@
 import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/lib/i18n';
 import { radius, readableWidth, space, themed } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Coverable, CoveredContext } from './Coverable';
@@ -18,7 +18,6 @@ interface SheetProps {
 
 /** The app's one modal. Render it only while it is open, and never two at once: iOS shows only one. */
 export function Sheet({ title, onClose, tall, footer, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const covered = use(CoveredContext);

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
 import { space, useColors, type Hue } from '@/lib/theme';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
@@ -40,7 +40,6 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon="alert-circle"
@@ -57,7 +56,6 @@ export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactNod
 const SPINNER_AFTER_MS = 250;
 
 export function LoadingState(): ReactNode {
-  const { t } = useTranslation();
   const { action } = useColors();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
@@ -84,7 +82,6 @@ interface LoadedProps<Data> {
 
 /** Keeps loading, failed and missing (null) apart, and hands the data on once it is there. */
 export function Loaded<Data>({ query: { data, error, refetch }, children }: LoadedProps<Data>): ReactNode {
-  const { t } = useTranslation();
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (data === undefined) return <LoadingState />;
   if (data === null) return <EmptyState icon="help-circle" hue="grey" title={t('common.notFound')} />;

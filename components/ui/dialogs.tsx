@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { t as translate } from '@/lib/i18n';
+import { t } from '@/lib/i18n';
 import { Button, type ButtonKind } from './Button';
 import type { IconName } from './Icon';
 import { Sheet } from './Sheet';
@@ -34,13 +33,12 @@ export function ask<Value extends string>(question: Question<Value>): Promise<Va
 }
 
 export async function confirmDelete(title: string, message?: string): Promise<boolean> {
-  const answers = [{ value: 'delete', label: translate('common.delete'), kind: 'danger' } as const];
+  const answers = [{ value: 'delete', label: t('common.delete'), kind: 'danger' } as const];
   return (await ask({ title, message, answers })) === 'delete';
 }
 
 /** Mounted once at the root. Questions asked at the same time take turns. */
 export function DialogHost(): ReactNode {
-  const { t } = useTranslation();
   const [[question], setQuestions] = useState<OpenQuestion[]>([]);
 
   useEffect(() => {

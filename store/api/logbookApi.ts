@@ -22,7 +22,8 @@ export const logbookApi = createApi({
 
 export const outcomeOf = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
   work.then(
-    (data) => ({ data }),
+    // RTK Query takes `undefined` for a missing answer.
+    (data) => ({ data: (data ?? null) as Result }),
     (error: unknown) => ({ error: { message: messageOf(error), fields: fieldProblemsOf(error) } }),
   );
 

@@ -22,13 +22,8 @@ export const taskEditorApi = logbookApi.injectEndpoints({
   }),
 });
 
-export const {
-  useRecentWorkQuery,
-  useReadingsQuery,
-  useUnsavedFormsQuery,
-  useDropUnsavedFormMutation,
-  useSaveTaskMutation,
-} = taskEditorApi;
+export const { useRecentWorkQuery, useReadingsQuery, useUnsavedFormsQuery, useDropUnsavedFormMutation } =
+  taskEditorApi;
 
 /** Not an endpoint: it runs as the user types, and no screen waits for it. */
 export const keepForm = (form: UnsavedForm, announce: boolean): Promise<void> =>

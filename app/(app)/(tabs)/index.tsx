@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FirstAircraft } from '@/components/dashboard/FirstAircraft';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { QuickActions } from '@/components/dashboard/QuickActions';
@@ -9,10 +8,10 @@ import { ExpiringRecords } from '@/components/records/ExpiringRecords';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { TaskAlerts } from '@/components/tasks/TaskAlerts';
 import { Page, Screen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { useLoggedWorkQuery } from '@/store/api/analyticsApi';
 
 export default function DashboardScreen(): ReactNode {
-  const { t } = useTranslation();
   const { data: logged } = useLoggedWorkQuery();
   const empty = logged && !logged.aircraft && !logged.tasks;
   return (

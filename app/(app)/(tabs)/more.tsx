@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 
 const ENTRIES = [
   { name: 'hours', icon: 'time', hue: 'blue' },
@@ -13,7 +13,6 @@ const ENTRIES = [
 ] as const;
 
 export default function MoreScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen tab title={t('common.tabs.more')}>
       <Page>
@@ -24,7 +23,7 @@ export default function MoreScreen(): ReactNode {
             hue={hue}
             title={t(`common.more.${name}`)}
             subtitle={t(`common.more.${name}Hint`)}
-            onPress={() => router.push(`/${name}`)}
+            onPress={() => router.navigate(`/${name}`)}
             testID={`open-${name}`}
           />
         ))}

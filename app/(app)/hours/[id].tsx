@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SessionEditor, SignedSession } from '@/components/hours/SessionEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { SessionEntry } from '@/lib/db/workSessions';
+import { t } from '@/lib/i18n';
 import { useSessionQuery } from '@/store/api/sessionsApi';
 
 export default function SessionScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const title = t('hours.edit');
   return (

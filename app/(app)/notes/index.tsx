@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoteList } from '@/components/notes/NoteList';
 import { IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { useNoteCategoriesQuery } from '@/store/api/notesApi';
 
 export default function NotesScreen(): ReactNode {
-  const { t } = useTranslation();
   const { data: categories = [] } = useNoteCategoriesQuery();
   const [chosenKey, setChosenKey] = useState<string>();
   // A category goes with its last note, and the list then shows all.
   const chosen = categories.find(({ key }) => key === chosenKey);
   const add = (): void =>
-    router.push({ pathname: '/notes/new', params: chosen && { category: chosen.name } });
+    router.navigate({ pathname: '/notes/new', params: chosen && { category: chosen.name } });
 
   return (
     <Screen

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LockSetting } from '@/components/lock/LockSetting';
 import { ReminderNotice } from '@/components/records/ReminderNotice';
 import { BackupSettings } from '@/components/backup/BackupSettings';
@@ -10,9 +9,9 @@ import { SyncSection } from '@/components/sync/SyncSection';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { t } from '@/lib/i18n';
 
 export default function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t('settings.title')} backTo="/more">
       <Page>

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LostEditCard } from '@/components/sync/LostEditCard';
 import { Button } from '@/components/ui/Button';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { useFleetQuery } from '@/store/api/aircraftApi';
 import { useLostEditsQuery } from '@/store/api/lostEditsApi';
 
 const PAGE_SIZE = 10;
 
 export default function OverwrittenScreen(): ReactNode {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLostEditsQuery(limit + 1);
   const { data: fleet = [] } = useFleetQuery();

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/forms/TextField';
 import { ProfileEditor } from '@/components/settings/ProfileEditor';
 import { Card } from '@/components/ui/Card';
+import { t } from '@/lib/i18n';
 
 export default function ReminderDaysScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <ProfileEditor title={t('settings.warning')}>
       <Card>

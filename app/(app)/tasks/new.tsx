@@ -1,19 +1,18 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { RecentWork } from '@/lib/db/recentWork';
 import { newId } from '@/lib/device/newId';
 import { startingPoint } from '@/lib/domain/newTask';
 import { newTaskValues, repeated } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
 import { useTaskQuery } from '@/store/api/tasksApi';
 
 export default function NewTaskScreen(): ReactNode {
-  const { t } = useTranslation();
   const { aircraftId, again, resume } =
     useLocalSearchParams<Partial<Record<'aircraftId' | 'again' | 'resume', string>>>();
   const profile = useProfile();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlots } from '@/components/charts/lazyPlots';
 import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import type { CategoryCounts } from '@/lib/db/taskCounts';
 import { CATEGORIES, type Category } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { space, TOUCH, useColors } from '@/lib/theme';
 
 const RING = 120;
@@ -19,7 +19,6 @@ interface CategorySplitProps {
 }
 
 export function CategorySplit({ counts, onOpen }: CategorySplitProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const plots = usePlots();
   const slices = CATEGORIES.map((category) => ({

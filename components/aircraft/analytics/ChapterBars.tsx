@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlots } from '@/components/charts/lazyPlots';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { ataLabel } from '@/lib/constants/ataChapters';
 import type { ChapterCount } from '@/lib/db/aircraftAnalytics';
 import { inBatches } from '@/lib/db/sql';
+import { t } from '@/lib/i18n';
 import { space, TOUCH, useColors } from '@/lib/theme';
 
 /** Rows shown at first. More come as further plots of this size, since Android draws each into a bitmap. */
@@ -23,7 +23,6 @@ interface ChapterBarsProps {
 }
 
 export function ChapterBars({ chapters, onOpen }: ChapterBarsProps): ReactNode {
-  const { t } = useTranslation();
   const [all, setAll] = useState(false);
   const most = chapters[0]?.tasks ?? 1;
   return (
@@ -45,7 +44,6 @@ export function ChapterBars({ chapters, onOpen }: ChapterBarsProps): ReactNode {
 }
 
 function Rows({ chapters, most, onOpen }: ChapterBarsProps & { most: number }): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const plots = usePlots();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { useField } from '@/components/forms/FormScope';
 import { AtaPicker } from '@/components/tasks/AtaPicker';
@@ -9,6 +8,7 @@ import { SelectBox } from '@/components/ui/SelectBox';
 import { ataLabel, ataTitle } from '@/lib/constants/ataChapters';
 import { ataReferenceIn, type AtaReference } from '@/lib/domain/ata';
 import type { TaskValues } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
 import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
 import { useTaskForm, useTaskValue } from './useTaskValue';
 
@@ -36,7 +36,6 @@ function usePickAta(): (chapter: string, section?: string) => void {
 }
 
 export function AtaField(): ReactNode {
-  const { t } = useTranslation();
   const { value, error } = useField('ataChapter');
   const recent = useRecentWorkQuery().data?.chapters ?? [];
   const [picking, setPicking] = useState(false);
@@ -71,7 +70,6 @@ export function AtaField(): ReactNode {
 }
 
 export function AtaSuggestion(): ReactNode {
-  const { t } = useTranslation();
   const suggestion = useTaskValue(suggestionIn);
   const pick = usePickAta();
   if (!suggestion) return null;

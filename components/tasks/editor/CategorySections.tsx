@@ -1,11 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { PickerField } from '@/components/forms/PickerField';
 import { SECTION_LOOKS } from '@/components/tasks/taskLooks';
 import { TASK_SECTIONS } from '@/lib/domain/taskPresentation';
 import { COMPONENT_WORK } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { Fold } from './Fold';
 import { TaskText } from './TaskText';
 import { useTaskValue } from './useTaskValue';
@@ -23,7 +23,6 @@ function LineFields(): ReactNode {
 }
 
 function BaseFields(): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <TaskText name="workPackage" autoCorrect={false} />
@@ -39,7 +38,6 @@ function BaseFields(): ReactNode {
 }
 
 function ComponentFields(): ReactNode {
-  const { t } = useTranslation();
   const work = COMPONENT_WORK.map((value) => ({ value, label: t(`terms.workDone.${value}`) }));
   return (
     <>
@@ -77,7 +75,6 @@ type Section = keyof typeof FIELDS;
 
 /** What the category and task type need comes first and unfolded. The other categories' fields follow, folded. */
 export function CategorySections(): ReactNode {
-  const { t } = useTranslation();
   const needed = useTaskValue(({ category, taskType }) => [
     ...(category ? [category.toLowerCase()] : []),
     ...(category === 'Component' || taskType === 'component change' ? ['parts'] : []),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { PickerField } from '@/components/forms/PickerField';
 import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { TASK_SECTIONS } from '@/lib/domain/taskPresentation';
 import { INVOLVEMENTS } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { Fold } from './Fold';
 import { ReadingFields } from './ReadingFields';
 import { TaskText } from './TaskText';
@@ -14,7 +14,6 @@ const PHOTO_FIELDS = ['photoUris'] as const;
 
 /** What any category may add. */
 export function ExtraSections(): ReactNode {
-  const { t } = useTranslation();
   const parts = INVOLVEMENTS.map((value) => ({ value, label: t(`terms.involvement.${value}`) }));
   return (
     <>

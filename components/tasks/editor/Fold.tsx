@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconDisc, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import type { TaskField } from '@/lib/domain/taskPresentation';
+import { t } from '@/lib/i18n';
 import { space, type Hue } from '@/lib/theme';
 import { useTaskForm, useTaskValue } from './useTaskValue';
 
@@ -33,7 +33,6 @@ export function Fold({
   needed = false,
   children,
 }: FoldProps): ReactNode {
-  const { t } = useTranslation();
   const { errors } = useFormState({ control: useTaskForm().control, name: fields });
   const filled = useTaskValue((values) => fields.filter((field) => values[field].length > 0).length);
   const [choice, setChoice] = useState<{ open: boolean; whenNeeded: boolean }>();

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/forms/FieldFrame';
 import { useField } from '@/components/forms/FormScope';
 import { Notice } from '@/components/ui/Notice';
@@ -11,6 +10,7 @@ import { doubtAbout } from '@/lib/domain/readings';
 import type { TaskValues } from '@/lib/domain/taskForm';
 import { momentIn } from '@/lib/domain/taskTimes';
 import { joinPresent } from '@/lib/domain/text';
+import { t } from '@/lib/i18n';
 import { useReadingsQuery } from '@/store/api/taskEditorApi';
 import { TaskText } from './TaskText';
 import { useTaskValue } from './useTaskValue';
@@ -43,7 +43,6 @@ function typedReadings(values: TaskValues) {
 
 /** Questions a figure that runs backwards, and offers to raise the aircraft's totals to one that is ahead. */
 function ReadingAdvice(): ReactNode {
-  const { t } = useTranslation();
   const { aircraftId, taskId, startAt, ...typed } = useTaskValue(typedReadings);
   const raise = useField<boolean>('raiseTotals');
   const { currentData: known } = useReadingsQuery(

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/forms/DateField';
 import { TextField } from '@/components/forms/TextField';
@@ -11,6 +10,7 @@ import { FormReading } from '@/lib/domain/formReading';
 import { formatHours, parseHours, sumHours } from '@/lib/domain/numbers';
 import type { TaskValues } from '@/lib/domain/taskForm';
 import { dayOf, isWall, shiftDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTaskForm, useTaskValue } from './useTaskValue';
 
@@ -28,7 +28,6 @@ function nextShiftDay({ shifts, startAt }: TaskValues): string {
 }
 
 export function ShiftFields(): ReactNode {
-  const { t } = useTranslation();
   const { control, getValues } = useTaskForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'shifts', keyName: 'key' });
   const offered = useTaskValue(
@@ -71,7 +70,6 @@ export function ShiftFields(): ReactNode {
 }
 
 function ShiftsTotal(): ReactNode {
-  const { t } = useTranslation();
   const total = useTaskValue((values) => (values.shifts.length > 0 ? typedTotal(values) : null));
   return (
     <Txt

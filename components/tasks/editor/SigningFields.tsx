@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { isOwnName } from '@/lib/domain/signing';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { TaskText } from './TaskText';
 import { useTaskValue } from './useTaskValue';
@@ -13,7 +13,6 @@ interface SigningFieldsProps {
 }
 
 export function SigningFields({ onSignOff }: SigningFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   const asksLicence = useTaskValue(
     ({ signedBy, signerLicence }) =>

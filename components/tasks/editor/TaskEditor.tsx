@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { UnsavedFormOffer } from '@/components/tasks/UnsavedFormOffer';
 import { goBack } from '@/components/ui/Screen';
 import { announce } from '@/components/ui/toasts';
@@ -8,6 +7,7 @@ import type { UnsavedForm } from '@/lib/db/unsavedForms';
 import { newId } from '@/lib/device/newId';
 import type { Task } from '@/lib/domain/records';
 import { carriedOver, newTaskValues, type TaskValues } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
 import { TaskForm, type SaveKind, type TaskFormProps } from './TaskForm';
@@ -38,7 +38,6 @@ export function TaskEditor({
   children,
   ...form
 }: TaskEditorProps): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   const { data: unsaved = [] } = useUnsavedFormsQuery();
   const [visit, setVisit] = useState<Visit>(() => {

@@ -1,14 +1,16 @@
-import { memo, useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { useLimitedSave } from '@/components/scan/useLimitedSave';
 import { Button } from '@/components/ui/Button';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import type { Task } from '@/lib/domain/records';
 import { assertSignable } from '@/lib/domain/signing';
 import { readTask, type TaskChange, type TaskValues } from '@/lib/domain/taskForm';
-import { useSaveTaskMutation } from '@/store/api/taskEditorApi';
+import { t } from '@/lib/i18n';
+import { taskEditorApi } from '@/store/api/taskEditorApi';
+import { useAppDispatch } from '@/store/hooks';
 import { CategorySections } from './CategorySections';
 import { ExtraSections } from './ExtraSections';
 import { SigningFields } from './SigningFields';
@@ -71,7 +73,6 @@ export function TaskForm(props: TaskFormProps): ReactNode {
     onSaved,
     backTo,
   } = props;
-  const { t } = useTranslation();
   const signing = useRef(false);
   const saved = useRef(false);
   const read = useCallback((values: TaskValues): TaskChange => {
@@ -81,17 +82,18 @@ export function TaskForm(props: TaskFormProps): ReactNode {
   }, []);
   const editor = useRecordForm(initial, read);
   const { whileSaving, problem } = useKeptForm(editor.form, formKey, !isStored);
-  const [saveTask] = useSaveTaskMutation({ selectFromResult: () => ({}) });
+  const dispatch = useAppDispatch();
   const limitedSave = useLimitedSave();
-  // The first screenful is drawn at once, and what lies under it a moment later.
-  const whole = useDeferredValue(true, false);
 
   const submit = (kind: SaveKind): void =>
     void editor.submit(async (values) => {
       if (saved.current) return;
       signing.current = kind === 'signOff';
       const change = read(values);
-      const save = (): Promise<Task> => whileSaving(() => saveTask({ change, formKey }).unwrap());
+      const save = (): Promise<Task> =>
+        whileSaving(() =>
+          dispatch(taskEditorApi.endpoints.saveTask.initiate({ change, formKey }, { track: false })).unwrap(),
+        );
       // Here and not on the scan screen, since a scan left unsaved is resumed as a new task.
       const isNewScan = values.source === 'scan' && !isStored;
       const task = await (isNewScan ? limitedSave(save) : save());
@@ -121,8 +123,10 @@ export function TaskForm(props: TaskFormProps): ReactNode {
       )}
       {children}
       <FirstFields note={note} />
-      {whole && <LaterFields />}
-      {whole && !draftOnly && <SigningFields onSignOff={() => submit('signOff')} />}
+      <Later>
+        <LaterFields />
+        {!draftOnly && <SigningFields onSignOff={() => submit('signOff')} />}
+      </Later>
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
 import { CODE_FIELDS, PROSE_FIELDS, type TaskField } from '@/lib/domain/taskPresentation';
+import { t } from '@/lib/i18n';
 
 interface TaskTextProps extends Omit<TextFieldProps, 'name' | 'label'> {
   name: TaskField;
@@ -9,7 +9,6 @@ interface TaskTextProps extends Omit<TextFieldProps, 'name' | 'label'> {
 
 /** A task's text field, with the label and keyboard that go with its name. */
 export function TaskText({ name, ...props }: TaskTextProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <TextField
       name={name}

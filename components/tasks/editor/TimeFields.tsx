@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { useField } from '@/components/forms/FormScope';
@@ -12,11 +11,11 @@ import { followedHours } from '@/lib/domain/taskForm';
 import { endNextDay, spanOf } from '@/lib/domain/taskTimes';
 import { wallAt } from '@/lib/domain/time';
 import { MOST_HOURS } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { ShiftFields } from './ShiftFields';
 import { useTaskForm, useTaskValue } from './useTaskValue';
 
 export function TimeFields(): ReactNode {
-  const { t } = useTranslation();
   const { getValues } = useTaskForm();
   return (
     <Card>
@@ -36,7 +35,6 @@ export function TimeFields(): ReactNode {
 }
 
 function EndShortcut(): ReactNode {
-  const { t } = useTranslation();
   const { getValues, setValue } = useTaskForm();
   const offer = useTaskValue((values) =>
     values.endAt === '' ? 'endsNow' : (spanOf(values) ?? 0) < 0 ? 'endsNextDay' : null,
@@ -55,7 +53,6 @@ function EndShortcut(): ReactNode {
 }
 
 function ManHoursField(): ReactNode {
-  const { t } = useTranslation();
   const { value: typed, onChange, error } = useField<string | null>('manHours');
   const { followed, tooLong, byShift } = useTaskValue((values) => ({
     followed: followedHours(values),

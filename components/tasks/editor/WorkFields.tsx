@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldPair } from '@/components/forms/FieldFrame';
@@ -8,6 +7,7 @@ import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
 import { Card } from '@/components/ui/Card';
 import { Txt } from '@/components/ui/Txt';
 import { CATEGORIES, TASK_TYPES } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { AtaField, AtaSuggestion } from './AtaField';
 import { TaskText } from './TaskText';
 
@@ -18,7 +18,6 @@ interface JobFieldsProps {
 
 /** The four that a new task takes from the last one. */
 export function JobFields({ note }: JobFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const categories = CATEGORIES.map((value) => ({
     value,
     label: t(`terms.category.${value}`),
@@ -51,7 +50,6 @@ export function DescriptionFields(): ReactNode {
 }
 
 export function ActionFields(): ReactNode {
-  const { t } = useTranslation();
   const types = TASK_TYPES.map((value) => ({ value, label: t(`terms.taskType.${value}`) }));
   return (
     <Card>

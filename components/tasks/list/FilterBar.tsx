@@ -1,8 +1,8 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { GROUPINGS, type TaskFilter, type TaskListing } from '@/lib/domain/taskFilter';
+import { t } from '@/lib/i18n';
 import { ActiveFilters, CategoryChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 
@@ -12,7 +12,6 @@ interface FilterBarProps {
 }
 
 export const FilterBar = memo(function FilterBar({ listing, onChange }: FilterBarProps): ReactNode {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const filtering = {
     filter: listing.filter,

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ataLabel } from '@/lib/constants/ataChapters';
 import { toggled, type TaskFilter } from '@/lib/domain/taskFilter';
 import { formatDay, formatDaySpan } from '@/lib/domain/time';
 import { CATEGORIES } from '@/lib/domain/vocabulary';
-import { t as translate } from '@/lib/i18n';
+import { t } from '@/lib/i18n';
 
 export interface FilterProps {
   filter: TaskFilter;
@@ -14,7 +13,6 @@ export interface FilterProps {
 }
 
 export function CategoryChips({ filter, onChange }: FilterProps): ReactNode {
-  const { t } = useTranslation();
   return CATEGORIES.map((category) => (
     <Chip
       key={category}
@@ -30,13 +28,12 @@ export function CategoryChips({ filter, onChange }: FilterProps): ReactNode {
 
 function rangeLabel({ from, to }: TaskFilter): string | undefined {
   if (from && to) return formatDaySpan(from, to);
-  if (from) return translate('tasks.list.since', { day: formatDay(from) });
-  return to && translate('tasks.list.until', { day: formatDay(to) });
+  if (from) return t('tasks.list.since', { day: formatDay(from) });
+  return to && t('tasks.list.until', { day: formatDay(to) });
 }
 
 /** The filters that have no chip of their own in the bar. A tap removes one. */
 export function ActiveFilters({ filter, onChange }: FilterProps): ReactNode {
-  const { t } = useTranslation();
   const { registration, ata, taskTypes = [], statuses = [] } = filter;
   const active: [label: string | undefined, without: TaskFilter][] = [
     [rangeLabel(filter), { from: undefined, to: undefined }],

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -11,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { lastDays, toggled } from '@/lib/domain/taskFilter';
 import { isWall, today } from '@/lib/domain/time';
 import { STATUSES, TASK_TYPES } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { FilterProps } from './FilterChips';
 
@@ -22,7 +22,6 @@ interface FilterSheetProps extends FilterProps {
 
 /** Each change applies at once, to the list behind the sheet. */
 export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { statuses, taskTypes } = filter;
   return (
     <Sheet
@@ -63,7 +62,6 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
 }
 
 function DateRange({ filter, onChange }: FilterProps): ReactNode {
-  const { t } = useTranslation();
   // Half-typed dates stay here and do not reach the filter.
   const [typed, setTyped] = useState({ from: filter.from ?? '', to: filter.to ?? '' });
   function change(range: typeof typed): void {

@@ -34,13 +34,13 @@ export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
       onOpen={() =>
         openLoaded(`/tasks/${id}`, store.dispatch(tasksApi.endpoints.task.initiate(id, { subscribe: false })))
       }
-      onEdit={() => router.push(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
+      onEdit={() => router.navigate(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
       confirmDelete={() => confirmTaskDelete(task)}
       onDelete={() => deleteTaskWithUndo(id)}
       extra={{
         label: t('tasks.view.logAgain'),
         icon: 'copy',
-        onPress: () => router.push(`/tasks/new?again=${id}`),
+        onPress: () => router.navigate(`/tasks/new?again=${id}`),
       }}
     >
       <View style={styles.words}>

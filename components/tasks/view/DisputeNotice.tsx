@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { announceFailure } from '@/components/ui/toasts';
 import type { TaskDetails } from '@/lib/db/taskDetails';
 import { formatMoment } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { useKeepCurrentVersionMutation, useRestoreSignedVersionMutation } from '@/store/api/tasksApi';
 import { SignedVersionButton } from './SignedVersion';
 
 export function DisputeNotice({ task, history, disputedIds }: TaskDetails): ReactNode {
-  const { t } = useTranslation();
   const [restore] = useRestoreSignedVersionMutation();
   const [keep] = useKeepCurrentVersionMutation();
   const entry = history.findLast(({ id }) => disputedIds.includes(id));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormScope } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
 import { useRecordForm } from '@/components/forms/useRecordForm';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { unlessBlank } from '@/lib/domain/formReading';
+import { t } from '@/lib/i18n';
 import { useReopenTaskMutation } from '@/store/api/tasksApi';
 
 interface ReopenSheetProps {
@@ -16,7 +16,6 @@ interface ReopenSheetProps {
 }
 
 export function ReopenSheet({ taskId, onClose }: ReopenSheetProps): ReactNode {
-  const { t } = useTranslation();
   const editor = useRecordForm({ reason: '' });
   const [reopenTask] = useReopenTaskMutation();
   const reopen = (): void =>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
@@ -10,6 +9,7 @@ import { changesBetween } from '@/lib/domain/taskPresentation';
 import { joinPresent } from '@/lib/domain/text';
 import { formatMoment } from '@/lib/domain/time';
 import type { SignOffAction } from '@/lib/domain/vocabulary';
+import { t } from '@/lib/i18n';
 import { space, type Hue } from '@/lib/theme';
 import { SignedVersionButton } from './SignedVersion';
 
@@ -26,7 +26,6 @@ interface SignOffHistoryProps {
 }
 
 export function SignOffHistory({ history }: SignOffHistoryProps): ReactNode {
-  const { t } = useTranslation();
   if (history.length === 0) return null;
   const signings = history.filter(({ action }) => action === 'signed');
   return (
@@ -63,7 +62,6 @@ interface ChangesProps {
 }
 
 function Changes({ earlier, later }: ChangesProps): ReactNode {
-  const { t } = useTranslation();
   const changes = changesBetween(earlier, later);
   return (
     <>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SignOff } from '@/lib/domain/records';
 import { TASK_SECTIONS, type TaskSection } from '@/lib/domain/taskPresentation';
 import { formatMoment } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 import { TaskFacts } from './TaskFacts';
 
 interface SignedVersionProps {
@@ -16,7 +16,6 @@ interface SignedVersionProps {
 export function SignedVersionButton({
   entry: { task, workSessions = [], at, registration },
 }: SignedVersionProps): ReactNode {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   if (!task) return null;
   return (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Line } from '@/components/ui/Line';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { announce } from '@/components/ui/toasts';
 import type { Task } from '@/lib/domain/records';
 import { messageOf } from '@/lib/domain/ruleError';
+import { t } from '@/lib/i18n';
 import { useCompleteTaskMutation, useSignOffTaskMutation } from '@/store/api/tasksApi';
 import { ReopenSheet } from './ReopenSheet';
 
@@ -17,7 +17,6 @@ interface StatusActionsProps {
 
 /** The step that the task's status allows next. */
 export function StatusActions({ task: { id, status, updatedAt } }: StatusActionsProps): ReactNode {
-  const { t } = useTranslation();
   const [complete] = useCompleteTaskMutation();
   const [signOff, { isLoading: signing }] = useSignOffTaskMutation();
   const [reopening, setReopening] = useState(false);
@@ -51,7 +50,7 @@ export function StatusActions({ task: { id, status, updatedAt } }: StatusActions
             kind="secondary"
             icon="create"
             label={t('common.edit')}
-            onPress={() => router.push(`/tasks/${id}/edit`)}
+            onPress={() => router.navigate(`/tasks/${id}/edit`)}
             style={styles.half}
           />
         )}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { Card } from '@/components/ui/Card';
 import { Fact, Facts } from '@/components/ui/Fact';
@@ -17,13 +16,14 @@ import {
   type TaskSection,
 } from '@/lib/domain/taskPresentation';
 import { workDaysOf } from '@/lib/domain/workDays';
+import { t } from '@/lib/i18n';
 
 /** Where a tap on a field's value leads. */
 function linkOf(field: TaskField, value: string, registration: string): (() => void) | undefined {
   if (field === 'serialOff' || field === 'serialOn')
-    return () => router.push({ pathname: '/part', params: { serial: value } });
+    return () => router.navigate({ pathname: '/part', params: { serial: value } });
   if (field === 'workPackage')
-    return () => router.push({ pathname: '/package', params: { name: value, registration } });
+    return () => router.navigate({ pathname: '/package', params: { name: value, registration } });
   return undefined;
 }
 
@@ -37,7 +37,6 @@ export interface TaskFactsProps {
 
 /** A labelled card for each section that holds anything. */
 export function TaskFacts({ task, shifts, registration, sections }: TaskFactsProps): ReactNode {
-  const { t } = useTranslation();
   return sections.map((section) => {
     const fields = TASK_SECTIONS[section].filter((field) => taskFieldText(task, field) !== '');
     if (fields.length === 0) return null;
@@ -80,7 +79,6 @@ export function TaskFacts({ task, shifts, registration, sections }: TaskFactsPro
 }
 
 export function TaskPictures({ task }: Pick<TaskFactsProps, 'task'>): ReactNode {
-  const { t } = useTranslation();
   return (['photoUris', 'scanImageUris'] as const).map(
     (field) =>
       !!task[field]?.length && (

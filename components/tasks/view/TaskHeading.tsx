@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
 import { Card } from '@/components/ui/Card';
@@ -13,17 +12,17 @@ import { aircraftTypeOf } from '@/lib/domain/aircraft';
 import { signingOf } from '@/lib/domain/signing';
 import { joinPresent } from '@/lib/domain/text';
 import { formatMoment } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 
 /** The aircraft, the status and who signed. A tap opens the aircraft. */
 export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode {
-  const { t } = useTranslation();
   const { icon, hue } = CATEGORY_LOOKS[task.category];
   const signer = joinPresent(
     [task.signedBy, signingOf(task, history)?.licenceNumber ?? task.signerLicence],
     ', ',
   );
   return (
-    <Card onPress={aircraft ? () => router.push(`/aircraft/${aircraft.id}`) : undefined}>
+    <Card onPress={aircraft ? () => router.navigate(`/aircraft/${aircraft.id}`) : undefined}>
       <Line>
         <IconDisc name={icon} hue={hue} />
         <View style={styles.aircraft}>

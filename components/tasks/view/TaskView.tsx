@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { confirmTaskDelete, deleteTaskWithUndo } from '@/components/tasks/taskRemoval';
@@ -9,6 +8,7 @@ import { Later } from '@/components/ui/Later';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { announceFailure } from '@/components/ui/toasts';
 import type { TaskDetails } from '@/lib/db/taskDetails';
+import { t } from '@/lib/i18n';
 import { DisputeNotice } from './DisputeNotice';
 import { SignOffHistory } from './SignOffHistory';
 import { StatusActions } from './StatusActions';
@@ -19,7 +19,6 @@ const FIRST_SECTIONS = ['work'] as const;
 const LATER_SECTIONS = ['time', 'line', 'base', 'component', 'parts', 'engineer'] as const;
 
 export function TaskView(details: TaskDetails): ReactNode {
-  const { t } = useTranslation();
   const { task, aircraft, shifts, history, disputedIds } = details;
   const facts = { task, shifts, registration: aircraft?.registration ?? '' };
 
@@ -35,12 +34,12 @@ export function TaskView(details: TaskDetails): ReactNode {
       <IconButton
         icon="copy-outline"
         label={t('tasks.view.logAgain')}
-        onPress={() => router.push(`/tasks/new?again=${task.id}`)}
+        onPress={() => router.navigate(`/tasks/new?again=${task.id}`)}
       />
       <IconButton
         icon="print-outline"
         label={t('tasks.view.record')}
-        onPress={() => router.push(`/reports?taskId=${task.id}`)}
+        onPress={() => router.navigate(`/reports?taskId=${task.id}`)}
       />
     </>
   );

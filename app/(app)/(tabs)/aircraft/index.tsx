@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FleetList } from '@/components/aircraft/FleetList';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { useFleetQuery, useLastTaskDaysQuery } from '@/store/api/aircraftApi';
 
 export default function FleetScreen(): ReactNode {
-  const { t } = useTranslation();
   const fleet = useFleetQuery();
   const lastTaskDays = useLastTaskDaysQuery();
   return (
@@ -20,7 +19,7 @@ export default function FleetScreen(): ReactNode {
           filled
           icon="add"
           label={t('aircraft.new')}
-          onPress={() => router.push('/aircraft/new')}
+          onPress={() => router.navigate('/aircraft/new')}
         />
       }
     >

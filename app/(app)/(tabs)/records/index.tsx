@@ -1,16 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KindChips } from '@/components/records/KindChips';
 import { RecordList } from '@/components/records/RecordList';
 import { openNewRecord, tabNamed } from '@/components/records/recordTabs';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 import { usePersonalRecordsQuery } from '@/store/api/recordsApi';
 
 export default function RecordsScreen(): ReactNode {
-  const { t } = useTranslation();
   const query = usePersonalRecordsQuery();
   const named = useLocalSearchParams<{ tab?: string }>().tab;
   // The tab bar comes back with no parameter, and should find the tab as it was left.

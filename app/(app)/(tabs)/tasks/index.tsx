@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { FilterBar } from '@/components/tasks/list/FilterBar';
 import { TaskList } from '@/components/tasks/list/TaskList';
@@ -10,9 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { EmptyState } from '@/components/ui/States';
 import { isFiltered } from '@/lib/domain/taskFilter';
+import { t } from '@/lib/i18n';
 
 export default function TasksScreen(): ReactNode {
-  const { t } = useTranslation();
   const { listing, setListing, search, setSearch } = useTaskListing();
   const filter = { ...listing.filter, search: search.trim() || undefined };
   const filtered = isFiltered(filter);

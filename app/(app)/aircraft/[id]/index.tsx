@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AircraftProfile } from '@/components/aircraft/AircraftProfile';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { useAircraftQuery } from '@/store/api/aircraftApi';
 
 export default function AircraftScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAircraftQuery(id);
   return (

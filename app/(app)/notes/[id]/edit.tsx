@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { Note } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useNoteQuery } from '@/store/api/notesApi';
 
 export default function EditNoteScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <LoadedScreen<Note> title={t('notes.edit')} backTo="/notes" query={useNoteQuery(id)}>

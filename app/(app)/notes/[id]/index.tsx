@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoteView } from '@/components/notes/NoteView';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { Note } from '@/lib/domain/records';
+import { t } from '@/lib/i18n';
 import { useNoteQuery } from '@/store/api/notesApi';
 
 export default function NoteScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useNoteQuery(id);
   const data = query.data?.deleted ? null : query.data;

@@ -1,15 +1,14 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { TaskDetails } from '@/lib/db/taskDetails';
 import { taskValues } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { useTaskQuery } from '@/store/api/tasksApi';
 
 export default function EditTaskScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id, resume } = useLocalSearchParams<{ id: string; resume?: string }>();
   const query = useTaskQuery(id);
   return (
@@ -25,7 +24,6 @@ interface StoredTaskEditorProps {
 }
 
 function StoredTaskEditor({ details, resumeKey }: StoredTaskEditorProps): ReactNode {
-  const { t } = useTranslation();
   const profile = useProfile();
   // As it was on opening: a change from elsewhere must not pull the form from under the user.
   const [{ task, values }] = useState(() => ({

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TaskView } from '@/components/tasks/view/TaskView';
 import { LoadedScreen } from '@/components/ui/Screen';
+import { t } from '@/lib/i18n';
 import { useTaskQuery } from '@/store/api/tasksApi';
 
 export default function TaskScreen(): ReactNode {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTaskQuery(id);
   return (
