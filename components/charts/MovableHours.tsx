@@ -1,5 +1,4 @@
 import { memo, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import {
   zoomWindow,
   type ChartWindow,
 } from '@/lib/domain/chartWindow';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { SCALE_WIDTH } from './axes';
 import { HoursBars } from './HoursBars';
@@ -97,7 +97,6 @@ interface StepProps {
 }
 
 function Step({ name, store }: StepProps): ReactNode {
-  const { t } = useTranslation();
   const { icon, from } = STEPS[name];
   const atItsLimit = useSyncExternalStore(store.watch, () => {
     const { drawn } = store.read();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
+import { t } from '@/lib/i18n';
 import { radius, space, TOUCH, useColors } from '@/lib/theme';
 
 const ACTIONS = [
@@ -14,7 +14,6 @@ const ACTIONS = [
 ] as const;
 
 export function QuickActions(): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View role="toolbar" aria-label={t('dashboard.quickActions')} style={styles.actions}>
@@ -25,7 +24,7 @@ export function QuickActions(): ReactNode {
           <Touchable
             key={name}
             aria-label={t(`dashboard.${name}`)}
-            onPress={() => router.push(path)}
+            onPress={() => router.navigate(path)}
             style={[styles.action, { backgroundColor: main ? colors.action : colors.blue.tint }]}
           >
             <Icon name={icon} color={colors[tone]} />

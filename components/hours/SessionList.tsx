@@ -1,28 +1,29 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAfterFold } from '@/components/swipe/folds';
+import { CardList } from '@/components/swipe/CardList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import type { SessionEntry } from '@/lib/db/workSessions';
+import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useSessionsInfiniteQuery } from '@/store/api/sessionsApi';
 import { HoursTrend } from './HoursTrend';
 import { SessionRow } from './SessionRow';
 
-const keyOf = ({ session }: SessionEntry): string => session.id;
-const renderRow = ({ item }: { item: SessionEntry }) => <SessionRow {...item} />;
-// A session added or restored at the top has to come into view, not be scrolled past.
-const FOLLOW_THE_TOP = { disabled: true };
+const renderRow = ({ item: { key, ...entry } }: { item: SessionEntry & { key: string } }) => (
+  <SessionRow {...entry} />
+);
 /** These fit under the trend. The list would fill a whole screen with rows before its first frame. */
-const FIRST_ROWS = 4;
+const FIRST_ROWS = 3;
 
 /** The work sessions, latest first, under the trend. */
 export function SessionList(): ReactNode {
-  const { t } = useTranslation();
   const { data, error, refetch, fetchNextPage, hasNextPage } = useSessionsInfiniteQuery();
-  const entries = useAfterFold(useMemo(() => data?.pages.flat(), [data]));
+  const entries = useMemo(
+    () => data?.pages.flat().map((entry) => ({ key: entry.session.id, ...entry })),
+    [data],
+  );
+  const first = useMemo(() => entries?.slice(0, FIRST_ROWS) ?? [], [entries]);
   const filled = useDeferredValue(entries !== undefined, false);
   const none = entries ? (
     <EmptyState icon="time" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
@@ -30,13 +31,10 @@ export function SessionList(): ReactNode {
     <LoadingState />
   );
   return (
-    <FlashList
-      data={filled ? entries : entries?.slice(0, FIRST_ROWS)}
-      keyExtractor={keyOf}
+    <CardList
+      items={(filled && entries) || first}
       renderItem={renderRow}
       onEndReached={() => filled && hasNextPage && void fetchNextPage()}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       ListHeaderComponent={Header}
       ListEmptyComponent={error ? null : none}
       ListFooterComponent={error ? <ErrorState error={error} onRetry={refetch} /> : null}
@@ -45,7 +43,6 @@ export function SessionList(): ReactNode {
 }
 
 function Header(): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <HoursTrend />

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
 import { STATUS_HUES } from '@/components/tasks/taskLooks';
 import { ask, confirmDelete } from '@/components/ui/dialogs';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
-import { offerUndo } from '@/components/ui/toasts';
 import { Txt } from '@/components/ui/Txt';
 import type { SessionEntry } from '@/lib/db/workSessions';
 import { formatHours } from '@/lib/domain/numbers';
@@ -35,9 +35,8 @@ export const SessionRow = memo(function SessionRow({ session, registration, task
 
   async function remove(): Promise<void> {
     const key = { entity: 'workSession', id } as const;
-    const { deleteRecord, restoreRecord } = deletedApi.endpoints;
-    await dispatch(deleteRecord.initiate(key, { track: false })).unwrap();
-    offerUndo(t('hours.deleted'), () => dispatch(restoreRecord.initiate(key, { track: false })).unwrap());
+    await dispatch(deletedApi.endpoints.deleteRecord.initiate(key, UNTRACKED)).unwrap();
+    offerRestore(t('hours.deleted'), key);
   }
 
   return (

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
 import { TextField } from '@/components/forms/TextField';
 import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { readCredential, type CredentialValues } from '@/lib/domain/credentialForm';
 import { periodInWords } from '@/lib/domain/expiry';
@@ -32,8 +34,6 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
   const { id, kind } = initial;
   const isRating = kind === 'typeRating';
   const isCurrent = holding?.current.id === id;
-  // The first screenful is drawn at once, and what lies under it a moment later.
-  const whole = useDeferredValue(true, false);
   const read = useCallback((values: CredentialValues) => readCredential(values, renewed), [renewed]);
 
   async function save(edit: Edit<'credential'>): Promise<void> {
@@ -67,23 +67,29 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
     >
       {renewed && <Notice message={t('records.renewalNote', { period: periodInWords(renewed) })} />}
       {holding && !isCurrent && <Notice hue="grey" message={t('records.pastPeriod')} />}
-      <TextField name="title" label={t(`records.${kind}.title`)} placeholder={t(`records.${kind}.example`)} />
-      {isRating && <EndorsementFields licences={licencesAmong(holdings)} />}
-      <TextField name="reference" label={t(`records.${kind}.reference`)} code />
-      <TextField name="issuer" label={t('records.field.issuer')} />
-      <DateField name="issueDate" label={t('records.field.issueDate')} />
-      {isRenewable(kind) ? (
-        <LicenceExpiryField suggested={!!renewed} />
-      ) : (
-        <DateField
-          name="expiryDate"
-          label={t('records.field.expiryDate')}
-          hint={t(isRating ? 'records.field.ratingExpiryHint' : 'records.field.expiryHint')}
-          optional
+      <Card>
+        <TextField
+          name="title"
+          label={t(`records.${kind}.title`)}
+          placeholder={t(`records.${kind}.example`)}
         />
-      )}
-      {whole && (
-        <>
+        {isRating && <EndorsementFields licences={licencesAmong(holdings)} />}
+        <TextField name="reference" label={t(`records.${kind}.reference`)} code />
+        <TextField name="issuer" label={t('records.field.issuer')} />
+        <DateField name="issueDate" label={t('records.field.issueDate')} />
+        {isRenewable(kind) ? (
+          <LicenceExpiryField suggested={!!renewed} />
+        ) : (
+          <DateField
+            name="expiryDate"
+            label={t('records.field.expiryDate')}
+            hint={t(isRating ? 'records.field.ratingExpiryHint' : 'records.field.expiryHint')}
+            optional
+          />
+        )}
+      </Card>
+      <Later>
+        <Card>
           {isRenewable(kind) && (
             <CategoriesField offered={kind === 'lwtr' ? LWTR_CATEGORIES : PART_66_CATEGORIES} />
           )}
@@ -97,8 +103,8 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
           )}
           <TextField name="notes" label={t('records.field.notes')} multiline />
           <AttachmentsField name="attachmentUris" label={t('records.field.attachments')} allowPdf />
-        </>
-      )}
+        </Card>
+      </Later>
     </RecordEditor>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { DateField } from '@/components/forms/DateField';
 import { RecordEditor } from '@/components/forms/RecordEditor';
 import { TextField } from '@/components/forms/TextField';
+import { Card } from '@/components/ui/Card';
 import { employmentValues, readEmployment } from '@/lib/domain/employmentForm';
 import type { Edit } from '@/lib/domain/records';
 import { t } from '@/lib/i18n';
@@ -22,16 +23,18 @@ export function EmploymentEditor({ job }: EmploymentEditorProps): ReactNode {
       read={readEmployment}
       save={(edit) => saveEmployment(edit).unwrap()}
     >
-      <TextField name="employer" label={t('records.field.employer')} />
-      <TextField name="position" label={t('records.field.position')} />
-      <DateField name="startDate" label={t('records.field.startDate')} />
-      <DateField
-        name="endDate"
-        label={t('records.field.endDate')}
-        hint={t('records.field.endHint')}
-        optional
-      />
-      <TextField name="location" label={t('records.field.location')} />
+      <Card>
+        <TextField name="employer" label={t('records.field.employer')} />
+        <TextField name="position" label={t('records.field.position')} />
+        <DateField name="startDate" label={t('records.field.startDate')} />
+        <DateField
+          name="endDate"
+          label={t('records.field.endDate')}
+          hint={t('records.field.endHint')}
+          optional
+        />
+        <TextField name="location" label={t('records.field.location')} />
+      </Card>
     </RecordEditor>
   );
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QuickAircraftForm } from '@/components/aircraft/QuickAircraftForm';
 import { useField } from '@/components/forms/FormScope';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { clockOf, dayOf, formatDay } from '@/lib/domain/time';
+import { t } from '@/lib/i18n';
 
 const MIDNIGHT = '00:00';
 
@@ -18,7 +18,6 @@ interface UnknownAircraftProps {
 }
 
 export function UnknownAircraft({ registration }: UnknownAircraftProps): ReactNode {
-  const { t } = useTranslation();
   const aircraft = useField('aircraftId');
   const [adding, setAdding] = useState(false);
   if (aircraft.value) return null;
@@ -50,7 +49,6 @@ interface DateReadingsProps {
 }
 
 export function DateReadings({ dates }: DateReadingsProps): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange } = useField('startAt');
   return (
     <>

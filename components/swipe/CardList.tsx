@@ -14,7 +14,12 @@ interface ListItem {
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'onEndReached' | 'ListHeaderComponent' | 'testID'
+  | 'renderItem'
+  | 'onEndReached'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'testID'
 > {
   items: readonly Item[];
   /** Items of this type stick to the top. */

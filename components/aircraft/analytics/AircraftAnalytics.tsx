@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
 import { MovableHours } from '@/components/charts/MovableHours';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { MONTHS_IN_VIEW } from '@/lib/db/aircraftAnalytics';
 import type { TaskLink } from '@/lib/domain/taskFilter';
+import { t } from '@/lib/i18n';
 import { useAircraftFiguresQuery } from '@/store/api/analyticsApi';
 import { CategorySplit } from './CategorySplit';
 import { ChapterBars } from './ChapterBars';
@@ -18,7 +18,6 @@ interface AircraftAnalyticsProps {
 }
 
 export function AircraftAnalytics({ registration }: AircraftAnalyticsProps): ReactNode {
-  const { t } = useTranslation();
   const figures = useAircraftFiguresQuery(registration);
   // The later charts start below the fold, so the first frame does not wait for them.
   const filled = useDeferredValue(figures.data !== undefined, false);
