@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Txt } from '@/components/ui/Txt';
 import type { Progress } from '@/lib/backup/progress';
+import { t } from '@/lib/i18n';
 import { space, useColors } from '@/lib/theme';
 
 export function BackupProgress({ stage, share }: Progress): ReactNode {
-  const { t } = useTranslation();
   const label = t(`backup.stages.${stage}`);
   return (
     <Card testID="backup-progress">

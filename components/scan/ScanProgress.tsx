@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
+import { t } from '@/lib/i18n';
 
 interface ScanProgressProps {
   pageCount: number;
@@ -13,7 +13,6 @@ interface ScanProgressProps {
 }
 
 export function ScanProgress({ pageCount, done, onCancel }: ScanProgressProps): ReactNode {
-  const { t } = useTranslation();
   const title = t('scan.reading', { count: pageCount });
   return (
     <Screen
