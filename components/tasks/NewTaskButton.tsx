@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { t } from '@/lib/i18n';
@@ -10,7 +10,7 @@ interface NewTaskButtonProps {
 }
 
 /** Floats where the thumb of the hand that holds the phone finds it. */
-export function NewTaskButton({ aircraftId }: NewTaskButtonProps): ReactNode {
+export const NewTaskButton = memo(function NewTaskButton({ aircraftId }: NewTaskButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <IconButton
@@ -21,7 +21,7 @@ export function NewTaskButton({ aircraftId }: NewTaskButtonProps): ReactNode {
       style={styles.button}
     />
   );
-}
+});
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

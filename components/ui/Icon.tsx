@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radius, useColors, type Hue } from '@/lib/theme';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({ name, size = 22, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color }: IconProps): ReactNode {
   const colors = useColors();
   // The launch gate has loaded the font, so this skips the two components with which the library waits for it.
   return (
@@ -27,7 +27,7 @@ export function Icon({ name, size = 22, color }: IconProps): ReactNode {
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
 interface IconDiscProps {
   name: IconName;
@@ -35,14 +35,14 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ name, hue = 'blue', size = 40 }: IconDiscProps): ReactNode {
+export const IconDisc = memo(function IconDisc({ name, hue = 'blue', size = 40 }: IconDiscProps): ReactNode {
   const { tint, ink } = useColors()[hue];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
       <Icon name={name} size={Math.round(size * 0.55)} color={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily() },

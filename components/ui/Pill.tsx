@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, useColors, type Hue } from '@/lib/theme';
 import { Txt } from './Txt';
@@ -9,14 +9,14 @@ interface PillProps {
   testID?: string;
 }
 
-export function Pill({ label, hue, testID }: PillProps): ReactNode {
+export const Pill = memo(function Pill({ label, hue, testID }: PillProps): ReactNode {
   const { tint } = useColors()[hue];
   return (
     <Txt variant="caption" hue={hue} testID={testID} style={[styles.pill, { backgroundColor: tint }]}>
       {label}
     </Txt>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
@@ -15,7 +15,7 @@ interface SearchFieldProps {
   testID?: string;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   value,
   onChange,
@@ -49,7 +49,7 @@ export function SearchField({
       )}
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

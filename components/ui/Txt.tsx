@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { CODE_FONT, textSize, themed, useColors, type Hue } from '@/lib/theme';
 
@@ -10,7 +10,14 @@ export interface TxtProps extends TextProps {
   code?: boolean;
 }
 
-export function Txt({ variant = 'body', tone, hue, code, style, ...props }: TxtProps): ReactNode {
+export const Txt = memo(function Txt({
+  variant = 'body',
+  tone,
+  hue,
+  code,
+  style,
+  ...props
+}: TxtProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -26,7 +33,7 @@ export function Txt({ variant = 'body', tone, hue, code, style, ...props }: TxtP
       ]}
     />
   );
-}
+});
 
 const sized = (size: number, lineHeight: number) => ({
   fontSize: textSize(size),
