@@ -3,13 +3,22 @@ import type { ReactNode } from 'react';
 import { PartMovementCard } from '@/components/tasks/PartMovementCard';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { EmptyState, Loaded } from '@/components/ui/States';
-import { MOST_MOVEMENTS } from '@/lib/db/partHistory';
+import { MOST_MOVEMENTS, type PartMovement } from '@/lib/db/partHistory';
+import { codeKey } from '@/lib/domain/text';
 import { t } from '@/lib/i18n';
 import { usePartHistoryQuery } from '@/store/api/tasksApi';
 
+const cardOf = (movement: PartMovement): ReactNode => (
+  <PartMovementCard key={movement.task.id} {...movement} />
+);
+
 export default function PartScreen(): ReactNode {
-  const { serial = '' } = useLocalSearchParams<{ serial?: string }>();
+  const { serial = '', number } = useLocalSearchParams<{ serial?: string; number?: string }>();
+  // Two makers may use one serial, but a modification also changes the part number, so those are set apart and not dropped.
+  const isOther = ({ partNumber }: PartMovement): boolean =>
+    !!number && !!partNumber && codeKey(partNumber) !== codeKey(number);
   const query = usePartHistoryQuery(serial);
   return (
     <Screen title={t('tasks.part.title', { serial })} backTo="/tasks">
@@ -17,9 +26,9 @@ export default function PartScreen(): ReactNode {
         {(movements) => (
           <Page>
             {movements.length === 0 && <EmptyState icon="cog" hue="grey" title={t('tasks.part.none')} />}
-            {movements.map((movement) => (
-              <PartMovementCard key={movement.task.id} {...movement} />
-            ))}
+            {movements.filter((movement) => !isOther(movement)).map(cardOf)}
+            {movements.some(isOther) && <SectionLabel>{t('tasks.part.otherParts')}</SectionLabel>}
+            {movements.filter(isOther).map(cardOf)}
             {movements.length === MOST_MOVEMENTS && (
               <Notice message={t('tasks.part.latest', { count: MOST_MOVEMENTS })} />
             )}

@@ -11,10 +11,12 @@ import { AircraftPicker } from './AircraftPicker';
 interface AircraftFieldProps extends FieldProps {
   /** Names the blank choice, such as "All aircraft". Without it, one must be chosen. */
   blankLabel?: string;
+  /** Called when another aircraft replaces a chosen one. */
+  onReplaced?: () => void;
 }
 
 /** The form value is an aircraft's id, or ''. */
-export function AircraftField({ blankLabel, ...frame }: AircraftFieldProps): ReactNode {
+export function AircraftField({ blankLabel, onReplaced, ...frame }: AircraftFieldProps): ReactNode {
   const { value, onChange, error } = useField(frame.name);
   const [picking, setPicking] = useState(false);
   const { currentData: chosen } = useAircraftQuery(value, { skip: !value });
@@ -33,7 +35,10 @@ export function AircraftField({ blankLabel, ...frame }: AircraftFieldProps): Rea
         <AircraftPicker
           selected={value}
           blankLabel={blankLabel}
-          onPick={onChange}
+          onPick={(id) => {
+            if (value !== '' && id !== value) onReplaced?.();
+            onChange(id);
+          }}
           onClose={() => setPicking(false)}
         />
       )}

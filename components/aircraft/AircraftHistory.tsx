@@ -13,9 +13,7 @@ interface AircraftHistoryProps {
   aircraft: Aircraft;
 }
 
-export function AircraftHistory({
-  aircraft: { id, registration, deleted },
-}: AircraftHistoryProps): ReactNode {
+export function AircraftHistory({ aircraft: { id, registration } }: AircraftHistoryProps): ReactNode {
   const [filter, setFilter] = useState<TaskFilter>({});
   const [picking, setPicking] = useState(false);
   const chapter = filter.ata && t('tasks.ata', { code: filter.ata });
@@ -53,7 +51,7 @@ export function AircraftHistory({
           />
         }
       />
-      {!deleted && <NewTaskButton aircraftId={id} />}
+      <NewTaskButton aircraftId={id} />
       {picking && (
         <AtaPicker onPick={(ata) => setFilter({ ...filter, ata })} onClose={() => setPicking(false)} />
       )}

@@ -30,20 +30,19 @@ export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
     hours !== undefined && t('aircraft.hours', { hours }),
     cycles !== undefined && t('aircraft.cycles', { cycles }),
   ]);
-  const actions = (
+  const actions = !aircraft.deleted && (
     <>
       <IconButton
         icon="print-outline"
         label={t('aircraft.report')}
         onPress={() => router.navigate(`/reports?aircraftId=${id}`)}
       />
-      {!aircraft.deleted && (
-        <IconButton
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => router.navigate(`/aircraft/${id}/edit`)}
-        />
-      )}
+
+      <IconButton
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={() => router.navigate(`/aircraft/${id}/edit`)}
+      />
     </>
   );
   return (
@@ -52,15 +51,20 @@ export function AircraftProfile({ aircraft }: AircraftProfileProps): ReactNode {
         <AircraftIdentity aircraft={aircraft} detail={detail} />
         {aircraft.deleted && <DeletedNotice entity="aircraft" id={id} message={t('aircraft.isDeleted')} />}
       </Card>
-      <SegmentedTabs
-        values={TABS}
-        labelOf={(value) => t(`aircraft.tabs.${value}`)}
-        selected={tab}
-        onSelect={setTab}
-      />
-      {tab === 'history' && <AircraftHistory aircraft={aircraft} />}
-      {tab === 'analytics' && <AircraftAnalytics registration={aircraft.registration} />}
-      {tab === 'notes' && <AircraftNotes aircraftId={id} />}
+      {/* Its registration may since have passed to another aircraft, whose history this would be. */}
+      {!aircraft.deleted && (
+        <>
+          <SegmentedTabs
+            values={TABS}
+            labelOf={(value) => t(`aircraft.tabs.${value}`)}
+            selected={tab}
+            onSelect={setTab}
+          />
+          {tab === 'history' && <AircraftHistory aircraft={aircraft} />}
+          {tab === 'analytics' && <AircraftAnalytics registration={aircraft.registration} />}
+          {tab === 'notes' && <AircraftNotes aircraftId={id} />}
+        </>
+      )}
     </Screen>
   );
 }

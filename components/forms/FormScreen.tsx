@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, 
 
 /** Leaves room for a field's label and the line above it. */
 const HEADROOM = 48;
+/** The buttons ride on the keyboard, and hide a field as much as it does. */
+const BUTTON_BAR = 80;
 
 const topOf = (view: Pick<View, 'measureLayout'>, within: View): Promise<number> =>
   new Promise((resolve) =>
@@ -62,9 +64,12 @@ export function FormScreen<Values extends FieldValues>({
   }, [refusals, form, frames]);
 
   useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () => {
+    const listener = Keyboard.addListener('keyboardDidShow', ({ endCoordinates: keyboard }) => {
       const focused = TextInput.State.currentlyFocusedInput();
-      if (focused) void scrollToFirst([focused], content.current, page.current);
+      focused?.measureInWindow((_x, top, _width, height) => {
+        const covered = top + height > keyboard.screenY - BUTTON_BAR;
+        if (covered) void scrollToFirst([focused], content.current, page.current);
+      });
     });
     return () => listener.remove();
   }, []);

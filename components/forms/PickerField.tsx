@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { useInputStyles } from '@/components/ui/Input';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { t } from '@/lib/i18n';
@@ -59,6 +60,9 @@ export function PickerField({ choices, optional, ...frame }: PickerFieldProps): 
             }}
           />
           {unfolded && picker}
+          {unfolded && (
+            <Button kind="secondary" label={t('common.done')} onPress={() => setUnfolded(false)} />
+          )}
         </>
       ) : (
         <View style={[input.box, styles.box, !!error && input.invalid]}>{picker}</View>

@@ -19,8 +19,12 @@ const LOOKS = {
   both: { name: 'sync', hue: 'teal' },
 } as const;
 
-export function PartMovementCard({ task, registration, direction }: PartMovement): ReactNode {
-  const number = direction === 'off' ? task.partNumberOff : (task.partNumberOn ?? task.partNumberOff);
+export function PartMovementCard({
+  task,
+  registration,
+  direction,
+  partNumber: number,
+}: PartMovement): ReactNode {
   return (
     <Card onPress={() => router.navigate(`/tasks/${task.id}`)} testID={`row-${task.id}`}>
       <Line>

@@ -11,7 +11,8 @@ import { useDropUnsavedFormMutation } from '@/store/api/taskEditorApi';
 
 interface UnsavedFormOfferProps {
   form: UnsavedForm;
-  onResume: () => void;
+  /** Absent while the task is signed or deleted. */
+  onResume?: () => void;
 }
 
 export function UnsavedFormOffer({ form, onResume }: UnsavedFormOfferProps): ReactNode {
@@ -28,8 +29,13 @@ export function UnsavedFormOffer({ form, onResume }: UnsavedFormOfferProps): Rea
   }
 
   return (
-    <Notice hue="orange" icon="create" message={message} testID="unsaved-form">
-      <Button label={t('tasks.editor.resume')} onPress={onResume} />
+    <Notice
+      hue="orange"
+      icon="create"
+      message={onResume ? message : t('tasks.editor.cannotResume', { message })}
+      testID="unsaved-form"
+    >
+      {onResume && <Button label={t('tasks.editor.resume')} onPress={onResume} />}
       <Button
         kind="quiet"
         label={t('common.leave.discard')}

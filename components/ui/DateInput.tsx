@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { clockOf, dayOf, formatDay, wallAt } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import type { DateInputProps } from './DateInput.types';
 import { Line } from './Line';
 import { SelectBox } from './SelectBox';
@@ -21,7 +21,7 @@ export function DateInput({
   invalid,
   testID,
 }: DateInputProps): ReactNode {
-  const [unfolded, setUnfolded] = useState<Part>();
+  const [unfolded, setUnfolded] = useState<{ part: Part; from: string }>();
 
   const stored = (wall: string): string => (withTime ? wall : dayOf(wall));
   const asDate = (time: string): Date => new Date(`${dayOf(time)}T${clockOf(time) || '12:00'}:00`);
@@ -44,9 +44,7 @@ export function DateInput({
       });
       return;
     }
-    // A wheel reports only turns, so the value that it shows is taken at once.
-    if (!value) onChange(from);
-    setUnfolded(unfolded === part ? undefined : part);
+    setUnfolded(unfolded?.part === part ? undefined : { part, from });
   }
 
   return (
@@ -80,15 +78,26 @@ export function DateInput({
           />
         )}
       </Line>
-      {unfolded && value !== '' && (
-        <DateTimePicker
-          mode={unfolded}
-          display="spinner"
-          locale="en-GB"
-          value={asDate(value)}
-          onValueChange={(_, picked) => take(unfolded, value, picked)}
-          testID={testID && `${testID}-wheel`}
-        />
+      {unfolded && (
+        <>
+          <DateTimePicker
+            mode={unfolded.part}
+            display="spinner"
+            locale="en-GB"
+            value={asDate(value || unfolded.from)}
+            onValueChange={(_, picked) => take(unfolded.part, value || unfolded.from, picked)}
+            testID={testID && `${testID}-wheel`}
+          />
+          {/* A wheel reports only turns, so this is how a blank field takes the value that it starts on. */}
+          <Button
+            kind="secondary"
+            label={t('common.done')}
+            onPress={() => {
+              if (!value) onChange(unfolded.from);
+              setUnfolded(undefined);
+            }}
+          />
+        </>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { taskFacts, tasks } from './tables';
 export interface PartMovement {
   task: Task;
   registration: string;
+  partNumber: string | undefined;
   /** `both` is the same part taken off and put back. */
   direction: 'off' | 'on' | 'both';
 }
@@ -32,6 +33,8 @@ export async function partHistory(db: Db, serial: string): Promise<PartMovement[
   return rows.map(({ task, registration, off, on }) => ({
     task,
     registration,
+    partNumber:
+      on === key ? (task.partNumberOn ?? (off === key ? task.partNumberOff : undefined)) : task.partNumberOff,
     direction: off === on ? 'both' : off === key ? 'off' : 'on',
   }));
 }

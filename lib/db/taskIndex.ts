@@ -4,6 +4,7 @@ import type { Task, WorkSession } from '@/lib/domain/records';
 import { signedDigest } from '@/lib/domain/signing';
 import { codeKey, foldedWords } from '@/lib/domain/text';
 import { workDaysOf } from '@/lib/domain/workDays';
+import { listedRegistration } from './listedRegistration';
 import { among, insertRows, isLive, type Db } from './sql';
 import { aircraft, disputes, signOffs, taskDays, taskFacts, tasks, taskWords, workSessions } from './tables';
 
@@ -35,7 +36,7 @@ export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void
     .select({
       id: tasks.id,
       seq: tasks.seq,
-      registration: aircraft.registration,
+      registration: listedRegistration(),
       sessions: sql<string>`(select json_group_array(json(${workSessions.data})) from ${workSessions}
         where ${workSessions.taskId} = ${tasks.id} and +${isLive(workSessions)})`,
     })
@@ -84,13 +85,14 @@ export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void
   await insertRows(db, taskWords, words);
 }
 
-/** Carries a new or changed registration to the facts of those aircraft's tasks. */
+/** Carries a new or changed registration to the facts of those aircraft's tasks, and of their deleted namesakes'. */
 export async function indexRegistrations(db: Db, aircraftIds: Iterable<string>): Promise<void> {
   await db.run(sql`
-    update ${taskFacts} set registration = ${aircraft.registration}
-    from ${aircraft} cross join ${tasks} on ${tasks.aircraftId} = ${aircraft.id}
-    where ${among(aircraft.id, aircraftIds)} and ${taskFacts.seq} = ${tasks.seq}
-      and ${taskFacts.registration} <> ${aircraft.registration}`);
+    update ${taskFacts} set registration = listed.name
+    from (
+      select id, ${listedRegistration()} as name from ${aircraft} where ${among(aircraft.id, aircraftIds)} or ${aircraft.deleted}
+    ) listed cross join ${tasks} on ${tasks.aircraftId} = listed.id
+    where ${taskFacts.seq} = ${tasks.seq} and ${taskFacts.registration} <> listed.name`);
 }
 
 /** Finds the signings of these tasks that still stand although the task no longer reads as signed. */

@@ -3,6 +3,7 @@ import { sumHours } from '@/lib/domain/numbers';
 import type { Grouping, TaskFilter, TaskListing } from '@/lib/domain/taskFilter';
 import { foldedWords } from '@/lib/domain/text';
 import type { Category, Status } from '@/lib/domain/vocabulary';
+import { listedRegistration } from './listedRegistration';
 import type { Db } from './sql';
 import { aircraft, taskDays, taskFacts, tasks, taskWords } from './tables';
 import { taskConditions } from './taskConditions';
@@ -50,7 +51,7 @@ function searchCondition(search = ''): SQL | undefined {
   if (terms.length === 0) return undefined;
   const found = terms.map(
     (term) => sql`(instr(words, ${term}) or ${taskFacts.registration} in (
-      select registration from ${aircraft} where instr(lower(replace(replace(registration, '-', ''), ' ', '')), ${term})))`,
+      select ${listedRegistration()} from ${aircraft} where instr(lower(replace(replace(registration, '-', ''), ' ', '')), ${term})))`,
   );
   return sql`exists (select 1 from ${taskWords} where ${taskWords.seq} = ${taskFacts.seq} and ${and(...found)})`;
 }

@@ -12,6 +12,8 @@ export interface UnsavedForm {
   /** A moment. */
   leftAt: string;
   values: TaskValues;
+  /** For a stored task, the fields that differ from it. */
+  changed: (keyof TaskValues)[];
 }
 
 const PREFIX = 'taskForm:';

@@ -2,6 +2,8 @@ import { t } from '@/lib/i18n';
 import type { Profile, SignOff, Task, WorkSession } from './records';
 import { RuleError, type FieldProblems } from './ruleError';
 import { codeKey } from './text';
+import { dayOf, shiftDay } from './time';
+import { MOST_HOURS } from './vocabulary';
 
 export function assertSignable(task: Partial<Task>): void {
   const problems: FieldProblems = {};
@@ -9,6 +11,32 @@ export function assertSignable(task: Partial<Task>): void {
   if (!task.actionTaken?.trim()) problems.actionTaken = t('problems.actionNeeded');
   if (!task.signedBy?.trim()) problems.signedBy = t('problems.signerNeeded');
   if (Object.keys(problems).length > 0) throw new RuleError(problems);
+}
+
+export type SigningDoubt = 'future' | 'ownInspection' | 'earlyInspection' | 'longDay' | 'earlyShift';
+
+/** What an auditor would query. None of it blocks a signature, since each has its rare honest case. */
+export function signingDoubts(
+  {
+    startAt = '',
+    inspectedAt,
+    inspectedBy,
+    signedBy,
+  }: Partial<Record<'startAt' | 'inspectedAt' | 'inspectedBy' | 'signedBy', string>>,
+  shifts: readonly { date: string; hours: number }[],
+  today: string,
+): SigningDoubt[] {
+  const hoursOn = (day: string): number =>
+    shifts.reduce((sum, { date, hours }) => sum + (date === day ? hours : 0), 0);
+  const found: Record<SigningDoubt, boolean> = {
+    // A day's grace, for work entered across time zones.
+    future: dayOf(startAt) > shiftDay(today, 1),
+    ownInspection: !!inspectedBy && codeKey(inspectedBy) === codeKey(signedBy ?? ''),
+    earlyInspection: !!inspectedAt && Date.parse(inspectedAt) < Date.parse(startAt),
+    longDay: shifts.some(({ date }) => hoursOn(date) > MOST_HOURS),
+    earlyShift: shifts.some(({ date }) => date !== '' && date < dayOf(startAt)),
+  };
+  return (Object.keys(found) as SigningDoubt[]).filter((doubt) => found[doubt]);
 }
 
 export const isOwnName = (name: string | undefined, profile: Profile | undefined): boolean =>

@@ -112,6 +112,30 @@ export const repeated = ({
   dataReference,
 });
 
+/** The shifts' hours so far. What cannot be read yet counts as none; Save says what is wrong with it. */
+export function typedShifts({ shifts }: TaskValues): { date: string; hours: number }[] {
+  const reading = new FormReading();
+  return shifts.map(({ date, hours }) => ({
+    date,
+    hours: reading.field('hours', () => parseHours(hours)) ?? 0,
+  }));
+}
+
+export const changedFields = (values: TaskValues, baseline: TaskValues): (keyof TaskValues)[] =>
+  (Object.keys(values) as (keyof TaskValues)[]).filter(
+    (field) => JSON.stringify(values[field]) !== JSON.stringify(baseline[field]),
+  );
+
+/** Lays an unsaved edit over the task as it is now, so that resuming it undoes nothing saved since. */
+export function resumedEdit(
+  current: TaskValues,
+  left: TaskValues,
+  changed: readonly (keyof TaskValues)[],
+): TaskValues {
+  const taken = changed.includes('shifts') ? [...changed, 'bookedShifts' as const] : changed;
+  return { ...current, ...Object.fromEntries(taken.map((field) => [field, left[field]])) };
+}
+
 function readManHours(values: TaskValues): number {
   const typed = parseHours(values.manHours ?? '');
   if (typed !== undefined) return typed;

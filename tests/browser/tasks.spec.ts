@@ -212,3 +212,37 @@ test('deleting tasks and aircraft asks first, and all of it can be restored', as
   await app.byId('row-signed').tap();
   await expect(app.byId(/^history-/)).toContainText(['Restored', 'Deleted']);
 });
+
+test('a resumed edit undoes nothing saved since, and is not signed over or by a double tap', async ({
+  app,
+  page,
+}) => {
+  await app.start({ aircraft, task: [aTask('a320', { id: 'wheel', ataSection: '41' })] }, '/tasks/wheel');
+  await app.tap('Edit');
+  await app.fill({ description: 'Left unsaved' });
+  await app.tap('Back');
+  await app.tap('Edit');
+  await app.fill({ actionTaken: 'Saved later' });
+  await chooseChapter(app, '29', '29');
+  await expect(app.field('ataSection')).toHaveValue('');
+  await app.tap('Save');
+
+  await expect(app.byId('value-actionTaken')).toHaveText('Saved later');
+  await app.tap('Sign off');
+  await expect(app.text('This task has unsaved changes')).toBeVisible();
+  await app.tap('Cancel');
+  await app.tap('Continue');
+  await expect(app.field('description')).toHaveValue('Left unsaved');
+  await page.reload();
+  await expect(app.field('description')).toHaveValue('Left unsaved');
+  await expect(app.field('actionTaken')).toHaveValue('Saved later');
+
+  const signOffAtFirst = page.waitForFunction(
+    () =>
+      document.querySelector('[data-testid=value-status]') &&
+      document.querySelector('[aria-label="Sign off"]')?.outerHTML,
+  );
+  await app.tap('Save');
+  expect(await (await signOffAtFirst).jsonValue()).toContain('aria-disabled="true"');
+  await expect(app.byId('value-description')).toHaveText('Left unsaved');
+});

@@ -28,10 +28,12 @@ function suggestionIn({
 }
 
 function usePickAta(): (chapter: string, section?: string) => void {
-  const { setValue } = useTaskForm();
+  const { getValues, setValue } = useTaskForm();
   return (chapter, section) => {
+    const before = getValues('ataChapter');
     setValue('ataChapter', chapter);
-    if (section) setValue('ataSection', section);
+    // A section belongs to its chapter.
+    if (section || (before !== '' && before !== chapter)) setValue('ataSection', section ?? '');
   };
 }
 

@@ -6,20 +6,12 @@ import { TextField } from '@/components/forms/TextField';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { newId } from '@/lib/device/newId';
-import { FormReading } from '@/lib/domain/formReading';
-import { formatHours, parseHours, sumHours } from '@/lib/domain/numbers';
-import type { TaskValues } from '@/lib/domain/taskForm';
+import { formatHours, sumHours } from '@/lib/domain/numbers';
+import { typedShifts, type TaskValues } from '@/lib/domain/taskForm';
 import { dayOf, isWall, shiftDay } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTaskForm, useTaskValue } from './useTaskValue';
-
-function typedTotal({ shifts }: TaskValues): number {
-  const reading = new FormReading();
-  return sumHours(
-    shifts.map(({ hours }) => ({ hours: reading.field('hours', () => parseHours(hours)) ?? 0 })),
-  );
-}
 
 /** The day after the last shift, or the task's first day. */
 function nextShiftDay({ shifts, startAt }: TaskValues): string {
@@ -70,7 +62,7 @@ export function ShiftFields(): ReactNode {
 }
 
 function ShiftsTotal(): ReactNode {
-  const total = useTaskValue((values) => (values.shifts.length > 0 ? typedTotal(values) : null));
+  const total = useTaskValue((values) => (values.shifts.length > 0 ? sumHours(typedShifts(values)) : null));
   return (
     <Txt
       variant={total === null ? 'small' : 'label'}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { SigningDoubts } from '@/components/tasks/SigningDoubts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { isOwnName } from '@/lib/domain/signing';
+import { isOwnName, signingDoubts } from '@/lib/domain/signing';
+import { typedShifts } from '@/lib/domain/taskForm';
+import { today } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { TaskText } from './TaskText';
@@ -18,6 +21,7 @@ export function SigningFields({ onSignOff }: SigningFieldsProps): ReactNode {
     ({ signedBy, signerLicence }) =>
       signerLicence !== '' || !profile?.licenceNumber || !isOwnName(signedBy, profile),
   );
+  const doubts = useTaskValue((values) => signingDoubts(values, typedShifts(values), today()));
   const statuses = (['draft', 'completed'] as const).map((value) => ({
     value,
     label: t(`terms.status.${value}`),
@@ -32,6 +36,7 @@ export function SigningFields({ onSignOff }: SigningFieldsProps): ReactNode {
         autoCorrect={false}
       />
       {asksLicence && <TaskText name="signerLicence" />}
+      <SigningDoubts doubts={doubts} />
       <Button kind="secondary" icon="shield-checkmark" label={t('tasks.signOff')} onPress={onSignOff} />
     </Card>
   );

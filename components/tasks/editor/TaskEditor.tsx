@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { UnsavedFormOffer } from '@/components/tasks/UnsavedFormOffer';
 import { goBack } from '@/components/ui/Screen';
+import { LoadingState } from '@/components/ui/States';
 import { announce } from '@/components/ui/toasts';
 import type { UnsavedForm } from '@/lib/db/unsavedForms';
 import { newId } from '@/lib/device/newId';
 import type { Task } from '@/lib/domain/records';
-import { carriedOver, newTaskValues, type TaskValues } from '@/lib/domain/taskForm';
+import { carriedOver, newTaskValues, resumedEdit, type TaskValues } from '@/lib/domain/taskForm';
 import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
 import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
@@ -27,22 +28,32 @@ interface Visit {
 
 const MOST_OFFERS = 3;
 
-const visitTo = ({ key, values }: UnsavedForm): Visit => ({ formKey: key, initial: values });
+const visitTo = ({ key, values, changed }: UnsavedForm, stored: TaskValues | undefined): Visit => ({
+  formKey: key,
+  initial: stored ? resumedEdit(stored, values, changed) : values,
+});
+
+export function TaskEditor(props: TaskEditorProps): ReactNode {
+  const { data, error } = useUnsavedFormsQuery();
+  // After a reload, the form to resume has yet to be read.
+  if (props.resumeKey && !data && !error) return <LoadingState />;
+  return <Visits {...props} unsaved={data ?? []} />;
+}
 
 /** The task form, and where it leads: back, to the signed task, to the next task, or to an unsaved one. */
-export function TaskEditor({
+function Visits({
+  unsaved,
   resumeKey,
   offersUnsaved,
   initial,
   note,
   children,
   ...form
-}: TaskEditorProps): ReactNode {
+}: TaskEditorProps & { unsaved: UnsavedForm[] }): ReactNode {
   const profile = useProfile();
-  const { data: unsaved = [] } = useUnsavedFormsQuery();
   const [visit, setVisit] = useState<Visit>(() => {
     const resumed = unsaved.find(({ key }) => key === resumeKey);
-    return resumed ? visitTo(resumed) : { formKey: newId(), initial, note };
+    return resumed ? visitTo(resumed, form.stored) : { formKey: newId(), initial, note };
   });
   const offered = unsaved.filter((other) => other.key !== visit.formKey && offersUnsaved?.(other));
 
@@ -68,7 +79,11 @@ export function TaskEditor({
   return (
     <TaskForm key={visit.formKey} {...form} {...visit} onSaved={onSaved}>
       {offered.slice(0, MOST_OFFERS).map((other) => (
-        <UnsavedFormOffer key={other.key} form={other} onResume={() => setVisit(visitTo(other))} />
+        <UnsavedFormOffer
+          key={other.key}
+          form={other}
+          onResume={() => setVisit(visitTo(other, form.stored))}
+        />
       ))}
       {children}
     </TaskForm>

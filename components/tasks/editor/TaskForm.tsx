@@ -23,8 +23,8 @@ export type SaveKind = 'save' | 'another' | 'signOff';
 export interface TaskFormProps {
   title: string;
   initial: TaskValues;
-  /** The task is in the logbook already. */
-  isStored?: boolean;
+  /** The task as the logbook holds it, unless it is new. */
+  stored?: TaskValues;
   /** The key under which the form is kept while unsaved. */
   formKey: string;
   /** Says where the prefilled values came from. */
@@ -63,7 +63,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
   const {
     title,
     initial,
-    isStored,
+    stored,
     formKey,
     note,
     children,
@@ -81,7 +81,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
     return { ...change, signOff: signing.current };
   }, []);
   const editor = useRecordForm(initial, read);
-  const { whileSaving, problem } = useKeptForm(editor.form, formKey, !isStored);
+  const { whileSaving, problem } = useKeptForm(editor.form, formKey, stored);
   const dispatch = useAppDispatch();
   const limitedSave = useLimitedSave();
 
@@ -95,7 +95,7 @@ export function TaskForm(props: TaskFormProps): ReactNode {
           dispatch(taskEditorApi.endpoints.saveTask.initiate({ change, formKey }, { track: false })).unwrap(),
         );
       // Here and not on the scan screen, since a scan left unsaved is resumed as a new task.
-      const isNewScan = values.source === 'scan' && !isStored;
+      const isNewScan = values.source === 'scan' && !stored;
       const task = await (isNewScan ? limitedSave(save) : save());
       if (!task) return;
       saved.current = true;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldPair } from '@/components/forms/FieldFrame';
@@ -10,6 +10,7 @@ import { CATEGORIES, TASK_TYPES } from '@/lib/domain/vocabulary';
 import { t } from '@/lib/i18n';
 import { AtaField, AtaSuggestion } from './AtaField';
 import { TaskText } from './TaskText';
+import { useTaskForm } from './useTaskValue';
 
 interface JobFieldsProps {
   /** Says where the prefilled values came from. */
@@ -18,6 +19,14 @@ interface JobFieldsProps {
 
 /** The four that a new task takes from the last one. */
 export function JobFields({ note }: JobFieldsProps): ReactNode {
+  const { getValues, setValue } = useTaskForm();
+  const [carried] = useState(() =>
+    note && getValues('source') === 'manual' ? getValues('workOrder') : undefined,
+  );
+  // A work order belongs to its aircraft. One that the user typed is theirs to change.
+  const dropCarriedWorkOrder = (): void => {
+    if (getValues('workOrder') === carried) setValue('workOrder', '');
+  };
   const categories = CATEGORIES.map((value) => ({
     value,
     label: t(`terms.category.${value}`),
@@ -26,7 +35,11 @@ export function JobFields({ note }: JobFieldsProps): ReactNode {
   return (
     <Card>
       <ChoiceField name="category" label={t('terms.taskField.category')} choices={categories} />
-      <AircraftField name="aircraftId" label={t('terms.taskField.aircraftId')} />
+      <AircraftField
+        name="aircraftId"
+        label={t('terms.taskField.aircraftId')}
+        onReplaced={dropCarriedWorkOrder}
+      />
       <FieldPair>
         <TaskText half name="location" autoCorrect={false} />
         <TaskText half name="workOrder" />

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { messageOf } from '@/lib/domain/ruleError';
-import type { TaskValues } from '@/lib/domain/taskForm';
+import { changedFields, type TaskValues } from '@/lib/domain/taskForm';
 import { momentAt } from '@/lib/domain/time';
 import { keepForm } from '@/store/api/taskEditorApi';
 
@@ -50,11 +50,17 @@ interface KeptForm extends Pick<Keeper, 'whileSaving'> {
 }
 
 /** Writes the form to the database as it is typed, so that it outlives Back, a call and a killed app. */
-export function useKeptForm(form: UseFormReturn<TaskValues>, key: string, isNew: boolean): KeptForm {
+export function useKeptForm(
+  form: UseFormReturn<TaskValues>,
+  key: string,
+  stored: TaskValues | undefined,
+): KeptForm {
   const [problem, setProblem] = useState<string>();
   const [keeper] = useState(() =>
     createKeeper((announce) => {
-      keepForm({ key, isNew, leftAt: momentAt(Date.now()), values: form.getValues() }, announce).then(
+      const values = form.getValues();
+      const changed = stored ? changedFields(values, stored) : [];
+      keepForm({ key, isNew: !stored, leftAt: momentAt(Date.now()), values, changed }, announce).then(
         () => setProblem(undefined),
         (error: unknown) => setProblem(messageOf(error)),
       );

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialogs';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { announce } from '@/components/ui/toasts';
@@ -11,24 +12,49 @@ import { t } from '@/lib/i18n';
 import { useCompleteTaskMutation, useSignOffTaskMutation } from '@/store/api/tasksApi';
 import { ReopenSheet } from './ReopenSheet';
 
+/** Sign off lies where the editor's Save was, so it waits out the second half of a double tap. */
+const DOUBLE_TAP_MS = 500;
+
 interface StatusActionsProps {
   task: Task;
+  hasUnsavedEdit: boolean;
 }
 
 /** The step that the task's status allows next. */
-export function StatusActions({ task: { id, status, updatedAt } }: StatusActionsProps): ReactNode {
+export function StatusActions({
+  task: { id, status, updatedAt },
+  hasUnsavedEdit,
+}: StatusActionsProps): ReactNode {
   const [complete] = useCompleteTaskMutation();
   const [signOff, { isLoading: signing }] = useSignOffTaskMutation();
   const [reopening, setReopening] = useState(false);
   const [refusal, setRefusal] = useState<{ message: string; of: string }>();
 
+  const [armed, setArmed] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+      return () => {
+        clearTimeout(timer);
+        setArmed(false);
+      };
+    }, []),
+  );
+
   function step(run: () => Promise<unknown>): void {
     run().catch((error: unknown) => setRefusal({ message: messageOf(error), of: updatedAt }));
   }
-  const sign = (): Promise<void> =>
-    signOff(id)
-      .unwrap()
-      .then(() => announce(t('tasks.view.signedDone')));
+
+  async function sign(): Promise<void> {
+    const answers = [{ value: 'sign', label: t('tasks.view.signSaved') }];
+    if (
+      hasUnsavedEdit &&
+      !(await ask({ title: t('tasks.view.unsavedTitle'), message: t('tasks.view.unsavedMessage'), answers }))
+    )
+      return;
+    await signOff(id).unwrap();
+    announce(t('tasks.view.signedDone'));
+  }
 
   return (
     <>
@@ -59,7 +85,7 @@ export function StatusActions({ task: { id, status, updatedAt } }: StatusActions
             grow
             icon="shield-checkmark"
             label={t('tasks.signOff')}
-            disabled={signing}
+            disabled={signing || !armed}
             onPress={() => step(sign)}
             style={styles.half}
           />

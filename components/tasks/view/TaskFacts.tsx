@@ -19,9 +19,16 @@ import { workDaysOf } from '@/lib/domain/workDays';
 import { t } from '@/lib/i18n';
 
 /** Where a tap on a field's value leads. */
-function linkOf(field: TaskField, value: string, registration: string): (() => void) | undefined {
+function linkOf(task: Task, field: TaskField, value: string, registration: string): (() => void) | undefined {
   if (field === 'serialOff' || field === 'serialOn')
-    return () => router.navigate({ pathname: '/part', params: { serial: value } });
+    return () =>
+      router.navigate({
+        pathname: '/part',
+        params: {
+          serial: value,
+          number: (field === 'serialOff' ? task.partNumberOff : task.partNumberOn) ?? '',
+        },
+      });
   if (field === 'workPackage')
     return () => router.navigate({ pathname: '/package', params: { name: value, registration } });
   return undefined;
@@ -52,7 +59,7 @@ export function TaskFacts({ task, shifts, registration, sections }: TaskFactsPro
                 value={value}
                 code={CODE_FIELDS.has(field)}
                 wide={PROSE_FIELDS.has(field)}
-                onPress={registration === undefined ? undefined : linkOf(field, value, registration)}
+                onPress={registration === undefined ? undefined : linkOf(task, field, value, registration)}
                 testID={`value-${field}`}
               />
             );

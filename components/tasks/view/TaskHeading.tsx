@@ -17,10 +17,9 @@ import { t } from '@/lib/i18n';
 /** The aircraft, the status and who signed. A tap opens the aircraft. */
 export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode {
   const { icon, hue } = CATEGORY_LOOKS[task.category];
-  const signer = joinPresent(
-    [task.signedBy, signingOf(task, history)?.licenceNumber ?? task.signerLicence],
-    ', ',
-  );
+  const signing = signingOf(task, history);
+  const signedAs = signing?.registration !== aircraft?.registration && signing?.registration;
+  const signer = joinPresent([task.signedBy, signing?.licenceNumber ?? task.signerLicence], ', ');
   return (
     <Card onPress={aircraft ? () => router.navigate(`/aircraft/${aircraft.id}`) : undefined}>
       <Line>
@@ -30,7 +29,11 @@ export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode
             {aircraft?.registration ?? t('tasks.unknownAircraft')}
           </Txt>
           <Txt variant="small" tone="muted">
-            {joinPresent([aircraft && aircraftTypeOf(aircraft), t(`terms.category.${task.category}`)])}
+            {joinPresent([
+              aircraft && aircraftTypeOf(aircraft),
+              t(`terms.category.${task.category}`),
+              signedAs && t('tasks.view.signedAs', { registration: signedAs }),
+            ])}
           </Txt>
         </View>
         <Pill label={t(`terms.status.${task.status}`)} hue={STATUS_HUES[task.status]} testID="value-status" />

@@ -3,12 +3,17 @@ import { type ReactNode } from 'react';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { confirmTaskDelete, deleteTaskWithUndo } from '@/components/tasks/taskRemoval';
+import { SigningDoubts } from '@/components/tasks/SigningDoubts';
+import { UnsavedFormOffer } from '@/components/tasks/UnsavedFormOffer';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Later } from '@/components/ui/Later';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { announceFailure } from '@/components/ui/toasts';
 import type { TaskDetails } from '@/lib/db/taskDetails';
+import { signingDoubts } from '@/lib/domain/signing';
+import { today } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
+import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
 import { DisputeNotice } from './DisputeNotice';
 import { SignOffHistory } from './SignOffHistory';
 import { StatusActions } from './StatusActions';
@@ -21,6 +26,8 @@ const LATER_SECTIONS = ['time', 'line', 'base', 'component', 'parts', 'engineer'
 export function TaskView(details: TaskDetails): ReactNode {
   const { task, aircraft, shifts, history, disputedIds } = details;
   const facts = { task, shifts, registration: aircraft?.registration ?? '' };
+  const unsaved = useUnsavedFormsQuery().data?.filter(({ values }) => values.id === task.id) ?? [];
+  const editable = task.status !== 'signed' && !task.deleted;
 
   async function remove(): Promise<void> {
     if (!(await confirmTaskDelete({ ...task, registration: facts.registration }))) return;
@@ -49,7 +56,7 @@ export function TaskView(details: TaskDetails): ReactNode {
       title={t('tasks.one')}
       backTo="/tasks"
       actions={actions}
-      footer={!task.deleted && <StatusActions task={task} />}
+      footer={!task.deleted && <StatusActions task={task} hasUnsavedEdit={unsaved.length > 0} />}
     >
       <Page>
         {disputedIds.length > 0 ? (
@@ -57,13 +64,23 @@ export function TaskView(details: TaskDetails): ReactNode {
         ) : (
           task.deleted && <DeletedNotice entity="task" id={task.id} message={t('tasks.view.isDeleted')} />
         )}
+        {unsaved.map((form) => (
+          <UnsavedFormOffer
+            key={form.key}
+            form={form}
+            onResume={
+              editable ? () => router.navigate(`/tasks/${task.id}/edit?resume=${form.key}`) : undefined
+            }
+          />
+        ))}
         <TaskHeading {...details} />
+        {editable && <SigningDoubts doubts={signingDoubts(task, shifts, today())} />}
         <TaskFacts {...facts} sections={FIRST_SECTIONS} />
         <Later>
           <TaskFacts {...facts} sections={LATER_SECTIONS} />
           <TaskPictures task={task} />
           <SignOffHistory history={history} />
-          {task.status !== 'signed' && !task.deleted && (
+          {editable && (
             <Button
               kind="quiet"
               icon="trash-outline"

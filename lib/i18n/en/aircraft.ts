@@ -25,7 +25,7 @@ export const aircraft = {
   hours: '{{hours}} hours',
   cycles: '{{cycles}} cycles',
   report: 'Aircraft history report',
-  isDeleted: 'This aircraft is deleted.',
+  isDeleted: 'This aircraft is deleted. Tasks that were kept are in the task list.',
   delete: {
     title: 'Delete {{registration}}?',
     noTasks: 'It has no tasks.',

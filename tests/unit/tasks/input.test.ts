@@ -5,6 +5,7 @@ import { startingPoint } from '@/lib/domain/newTask';
 import { parseCount, parseHours, parseTotalHours } from '@/lib/domain/numbers';
 import { doubtAbout } from '@/lib/domain/readings';
 import { fieldProblemsOf } from '@/lib/domain/ruleError';
+import { signingDoubts } from '@/lib/domain/signing';
 import { defaultListing } from '@/lib/domain/taskFilter';
 import { newTaskValues, readTask, repeated, taskValues } from '@/lib/domain/taskForm';
 import { aTask } from '@/tests/support/logbook';
@@ -197,4 +198,17 @@ test('the role sets the list’s defaults', () => {
     { grouping: 'aircraft', filter: {} },
     { grouping: 'aircraft', filter: { from: '2026-10-09' } },
   ]);
+});
+
+test('what an auditor would query is pointed out before signing', () => {
+  const sound = aTask('a', { inspectedBy: 'Second Inspector', inspectedAt: '2027-01-05T10:00:00+00:00' });
+  expect(signingDoubts(sound, [{ date: '2027-01-05', hours: 24 }], '2027-01-06')).toEqual([]);
+  const shifts = [20, 20].map((hours) => ({ date: '2027-01-05', hours }));
+  expect(
+    signingDoubts(
+      { ...sound, startAt: '2028-01-05T08:00:00+00:00', inspectedBy: 'test engineer' },
+      shifts,
+      '2027-01-06',
+    ),
+  ).toEqual(['future', 'ownInspection', 'earlyInspection', 'longDay', 'earlyShift']);
 });

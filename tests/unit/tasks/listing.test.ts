@@ -162,6 +162,20 @@ describe('with a few tasks', () => {
     );
   });
 
+  test('a registration that passes to another airframe leaves the old tasks behind', async () => {
+    await logbook.save('aircraft', { id: 'a', model: 'A320', serialNumber: '1183' });
+    await logbook.write((tx) => deleteAircraft(tx, { id: 'a', withTasks: false }));
+    await logbook.save('aircraft', { id: 'heir', registration: 'G-ABCD', model: 'A320-214' });
+    expect(await found({ registration: 'G-ABCD' })).toEqual(['pump']);
+    await logbook.save('aircraft', { id: 'heir', model: 'C172' });
+    expect(await found({ registration: 'G-ABCD' })).toEqual([]);
+    await logbook.save('aircraft', { id: 'heir', model: 'A320', serialNumber: '11830' });
+    await logbook.save('task', { id: 'pump', zone: '1' });
+    expect((await listAll(logbook, { search: 'gabcd' })).tasks).toMatchObject([
+      { registration: 'G-ABCD (1183)' },
+    ]);
+  });
+
   test('readings come from the neighbouring tasks, and totals are only ever raised', async () => {
     await logbook.save('aircraft', { id: 'a', totalHours: 500, totalCycles: 10 });
     await logbook.write((tx) =>

@@ -37,7 +37,7 @@ function StoredTaskEditor({ details, resumeKey }: StoredTaskEditorProps): ReactN
       title={t('tasks.edit')}
       backTo={view}
       initial={values}
-      isStored
+      stored={values}
       resumeKey={resumeKey}
       offersUnsaved={(form) => form.values.id === task.id}
     />
