@@ -1,5 +1,8 @@
 import { checkRecord, type Records } from '@/lib/domain/records';
 import { RuleError } from '@/lib/domain/ruleError';
+import { moment } from '@/lib/domain/schemas/fields';
+import { toTenths } from '@/lib/domain/taskTimes';
+import { HOUR } from '@/lib/domain/time';
 import type { Entity } from '@/lib/domain/vocabulary';
 import { t } from '@/lib/i18n';
 import { changeSchema, type Change } from '@/lib/sync/protocol';
@@ -63,6 +66,14 @@ function checked<Checked>(
   }
 }
 
+/** As in the editor, man-hours that are not given run from the start to the end. */
+function fillManHours(task: unknown): void {
+  if (!isFields(task) || task.manHours != null) return;
+  const instantOf = (time: unknown): number => Date.parse(moment.safeParse(time).data ?? '');
+  const span = (instantOf(task.endAt) - instantOf(task.startAt)) / HOUR;
+  if (span > 0) task.manHours = toTenths(span);
+}
+
 function checkChange(fields: Fields): Change {
   const { data, error } = changeSchema.safeParse(fields);
   if (data) return data;
@@ -104,7 +115,11 @@ export async function checkContent(
   for (const entity of LISTED_ENTITIES) {
     const array = ARRAY_NAMES[entity];
     const items = arrayIn(content, array);
-    const check = (fields: Fields): unknown => checkRecord(entity, fields);
+    const check = (fields: Fields): unknown => {
+      if (entity === 'task') fillManHours(fields);
+      if (entity === 'signOff') fillManHours(fields.task);
+      return checkRecord(entity, fields);
+    };
     // In place, so that a large logbook is not in memory twice.
     for (let index = 0; index < items.length; index += 1) {
       items[index] = checked(items[index], placeIn(array, index), check);

@@ -49,14 +49,17 @@ const badDate = (): string => t('problems.badDate');
 /** Refuses a year typed with two digits, which a date input reads as the first century. */
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d/;
 
-export const moment = z.iso
-  .datetime({ offset: true, error: badDateTime })
+/** Databases and scripts often write a space for the T. */
+export const moment = z
+  .string({ error: badDateTime })
+  .overwrite((value) => value.replace(' ', 'T'))
+  .check(z.iso.datetime({ offset: true, error: badDateTime }))
   .regex(PLAUSIBLE_YEAR, { error: badDateTime });
 
 /** A plain date. One that a file wrote with a time keeps the date as written. */
 export const day = z
   .string({ error: badDate })
-  .transform((value) => value.replace(/T\d\d:\d\d.*$/, ''))
+  .transform((value) => value.replace(/[T ]\d\d:\d\d.*$/, ''))
   .pipe(z.iso.date({ error: badDate }).regex(PLAUSIBLE_YEAR, { error: badDate }));
 
 export const stamp = z.union([moment, z.iso.date()], { error: badDateTime });

@@ -48,6 +48,7 @@ describe('a backup as people pass it on', () => {
     ['zipped without its attachments', () => zipOf({ 'logbook.json': json }), 1],
     ['as logbook.json alone', () => json, 1],
     ['with a byte-order mark and CRLF', () => `\ufeff${json.replaceAll('\n', '\r\n')}`, 1],
+    ['with a space for the T in its times', () => json.replace(/(\d)T(\d)/g, '$1 $2'), 1],
     ['with null fields and arrays', () => backupJson(withNulls, { notes: null, profile: null }), 1],
   ])('%s', async (_, make, missingFiles) => {
     const [device, reference] = [openDevice(), openDevice()];
@@ -55,6 +56,13 @@ describe('a backup as people pass it on', () => {
     expect(await device.import(await make())).toMatchObject({ added: 2, missingFiles, unreadArrays: [] });
     expect(await device.records()).toEqual(await reference.records());
     expect(device.files.get('photo')?.toString()).toBe(missingFiles ? undefined : PHOTO);
+  });
+
+  test('a task without man-hours takes them from its start and end', async () => {
+    const device = openDevice();
+    const task = [{ ...records.task[0], manHours: null, endAt: '2027-01-05T12:15:00+01:00' }];
+    await device.import(backupJson({ task }));
+    expect((await device.records()).task[0].manHours).toBe(3.3);
   });
 
   test('a misspelt array is reported, not passed over', async () => {
