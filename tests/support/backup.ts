@@ -52,7 +52,9 @@ export function openDevice(options = {}) {
       const tables = await logbook.read(() =>
         rows(`select name from sqlite_master where type = 'table'`, []),
       );
-      const found = { files: Object.fromEntries(files) };
+      const found = {
+        files: Object.fromEntries([...files].map(([id, bytes]) => [id, bytes.toString('hex')])),
+      };
       for (const [name] of tables) found[name] = await rows(`select * from ${name}`, []);
       return found;
     },
