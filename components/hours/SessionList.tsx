@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '@/components/swipe/CardList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -15,6 +15,7 @@ const renderRow = ({ item: { key, ...entry } }: { item: SessionEntry & { key: st
 );
 /** These fit under the trend. The list would fill a whole screen with rows before its first frame. */
 const FIRST_ROWS = 3;
+const FILL_AFTER_MS = 100;
 
 /** The work sessions, latest first, under the trend. */
 export function SessionList(): ReactNode {
@@ -24,7 +25,13 @@ export function SessionList(): ReactNode {
     [data],
   );
   const first = useMemo(() => entries?.slice(0, FIRST_ROWS) ?? [], [entries]);
-  const filled = useDeferredValue(entries !== undefined, false);
+  // Not `useDeferredValue`: FlashList takes its data while rendering, and crashes if a tap interrupts that render.
+  const [filled, setFilled] = useState(false);
+  const loaded = entries !== undefined;
+  useEffect(() => {
+    const timer = setTimeout(() => setFilled(loaded), FILL_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [loaded]);
   const none = entries ? (
     <EmptyState icon="time" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
   ) : (
