@@ -6,7 +6,7 @@ export { expect };
 const PROFILE = { name: 'Test Engineer', role: 'technician', licenceNumber: 'UK.66.123456A' };
 
 /** Drives the app as a user does. Screens behind the current one stay in the page, hidden, so all of this looks only at what is visible. */
-export function driver(page) {
+export function driver(page, touch = (locator) => locator.tap()) {
   const shown = (locator) => locator.filter({ visible: true });
   const app = {
     page,
@@ -17,9 +17,10 @@ export function driver(page) {
     text: (text, options) => shown(page.getByText(text, options)),
     /** With a dialog open, its button is the last. */
     button: (name) => page.getByRole('button', { name, exact: true }).last(),
-    tap: (name) => app.button(name).tap(),
-    tab: (name) => page.getByRole('tab', { name, exact: true }).tap(),
-    choose: (value) => app.byId(`option-${value}`).tap(),
+    touch,
+    tap: (name) => touch(app.button(name)),
+    tab: (name) => touch(page.getByRole('tab', { name, exact: true })),
+    choose: (value) => touch(app.byId(`option-${value}`)),
     async fill(values) {
       for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
     },
