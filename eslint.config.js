@@ -41,7 +41,7 @@ module.exports = defineConfig([
     ),
   },
   {
-    files: ['{app,components,store,lib,server}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{app,components,store,lib,server}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',

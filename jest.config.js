@@ -8,6 +8,13 @@ const shared = {
 
 const phone = (platform) => ({
   ...shared,
+  // The app's own code goes through the React Compiler, as in the bundles. The first pattern that fits is used.
+  transform: {
+    '^(?!.*node_modules).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
+  },
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],

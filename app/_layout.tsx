@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LockGate } from '@/components/lock/LockGate';
 import { watchBrowserBack } from '@/components/forms/useBrowserLeave';
@@ -14,7 +14,7 @@ export default function RootLayout(): ReactNode {
     <Providers>
       <LaunchGate>
         <LockGate>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Slot />
           <DialogHost />
           <ToastHost />
         </LockGate>

@@ -18,7 +18,7 @@ export const store = configureStore({
     defaults({ serializableCheck: false, immutableCheck: false }).concat(logbookApi.middleware),
 });
 
-const SUMMARY_DELAY_MS = 300;
+const SUMMARY_DELAY_MS = 500;
 const staleSummaries = new Set<Topic>();
 
 function refreshSummaries(): void {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/media/Avatar';
+import { Box } from '@/components/ui/host';
 import { Txt } from '@/components/ui/Txt';
 import { aircraftTypeOf, callSignOf } from '@/lib/domain/aircraft';
 import type { Aircraft } from '@/lib/domain/records';
@@ -15,9 +16,9 @@ interface AircraftIdentityProps {
 export function AircraftIdentity({ aircraft, detail }: AircraftIdentityProps): ReactNode {
   const type = aircraftTypeOf(aircraft);
   return (
-    <View style={styles.identity}>
+    <Box style={styles.identity}>
       <Avatar uri={aircraft.photoUri} initials={callSignOf(aircraft.registration)} size={56} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Txt code variant="heading">
           {aircraft.registration}
         </Txt>
@@ -27,8 +28,8 @@ export function AircraftIdentity({ aircraft, detail }: AircraftIdentityProps): R
             {detail}
           </Txt>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

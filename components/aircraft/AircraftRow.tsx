@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
-import { openLoaded } from '@/components/ui/openLoaded';
+import { AHEAD, openLoaded } from '@/components/ui/openLoaded';
 import { historyListing } from '@/lib/domain/taskFilter';
 import type { Aircraft } from '@/lib/domain/records';
 import { formatDay } from '@/lib/domain/time';
@@ -12,13 +12,11 @@ import { tasksApi } from '@/store/api/tasksApi';
 import { AircraftIdentity } from './AircraftIdentity';
 import { aircraftRemoval } from './aircraftRemoval';
 
-const ONCE = { subscribe: false };
-
 const openProfile = ({ id, registration }: Aircraft): void =>
   openLoaded(
     `/aircraft/${id}`,
-    store.dispatch(aircraftApi.endpoints.aircraft.initiate(id, ONCE)),
-    store.dispatch(tasksApi.endpoints.tasks.initiate(historyListing(registration), ONCE)),
+    store.dispatch(aircraftApi.endpoints.aircraft.initiate(id, AHEAD)),
+    store.dispatch(tasksApi.endpoints.tasks.initiate(historyListing(registration), AHEAD)),
   );
 
 interface AircraftRowProps {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Txt } from '@/components/ui/Txt';
 import type { Progress } from '@/lib/backup/progress';
@@ -11,12 +12,12 @@ export function BackupProgress({ stage, share }: Progress): ReactNode {
   const label = t(`backup.stages.${stage}`);
   return (
     <Card testID="backup-progress">
-      <View style={styles.stage}>
+      <Box style={styles.stage}>
         <ActivityIndicator aria-hidden color={useColors().action} />
         <Txt variant="strong" aria-live="polite" style={styles.label}>
           {label}
         </Txt>
-      </View>
+      </Box>
       <ProgressBar label={label} share={share} />
     </Card>
   );

@@ -1,10 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from '@/components/ui/Touchable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Box } from '@/components/ui/host';
 import type { Bucket, HoursSeries } from '@/lib/domain/buckets';
-import { FEWEST_BUCKETS, inWindow, latestWindow, withMargins } from '@/lib/domain/chartWindow';
+import {
+  FEWEST_BUCKETS,
+  inWindow,
+  latestWindow,
+  withMargins,
+  type ChartWindow,
+} from '@/lib/domain/chartWindow';
 import { radius, themed, useColors } from '@/lib/theme';
-import { ChartText, Dates, Scale, SCALE_WIDTH, topOfScale } from './axes';
+import { ChartText, Dates, Scale, SCALE_WIDTH, topOfScale, usualWidth } from './axes';
 import { describeBucket, describeSeries } from './chartWords';
 import { usePlots } from './lazyPlots';
 import type { WindowState } from './windowStore';
@@ -19,23 +25,25 @@ interface HoursBarsProps extends HoursSeries, Partial<WindowState> {
   onPressBucket?: (bucket: Bucket) => void;
 }
 
+function plotOf(unit: HoursSeries['unit'], buckets: HoursSeries['buckets'], drawn: ChartWindow) {
+  const shown = inWindow(buckets, drawn);
+  return {
+    values: inWindow(buckets, withMargins(drawn)).map(({ hours }) => hours),
+    top: topOfScale(Math.max(0, ...shown.map(({ hours }) => hours))),
+    description: describeSeries({ unit, buckets: shown }),
+  };
+}
+
 /** Hours over time. The scale and the dates hold the chart's place until the bars can be drawn. */
 export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: HoursBarsProps): ReactNode {
   const styles = useStyles();
   const color = useColors().blue.solid;
   const plots = usePlots();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(() => usualWidth() - SCALE_WIDTH);
   const whole = useMemo(() => latestWindow(buckets.length), [buckets.length]);
-  const { view = whole, drawn = whole } = window;
-
-  const { values, top, description } = useMemo(() => {
-    const shown = inWindow(buckets, drawn);
-    return {
-      values: inWindow(buckets, withMargins(drawn)).map(({ hours }) => hours),
-      top: topOfScale(Math.max(0, ...shown.map(({ hours }) => hours))),
-      description: describeSeries({ unit, buckets: shown }),
-    };
-  }, [unit, buckets, drawn]);
+  const view = window.view ?? whole;
+  const drawn = window.drawn ?? whole;
+  const { values, top, description } = useMemo(() => plotOf(unit, buckets, drawn), [unit, buckets, drawn]);
 
   const visible = inWindow(buckets, view);
   const [slot, drawnSlot] = [width / view.count, width / drawn.count];
@@ -59,8 +67,8 @@ export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: H
       >
         <Scale top={top} />
         {plots && width > 0 && values.length > 0 && (
-          <View style={styles.viewport}>
-            <View style={[styles.bars, stretched]}>
+          <Box style={styles.viewport}>
+            <Box style={[styles.bars, stretched]}>
               <plots.Bars
                 values={values}
                 top={top}
@@ -69,8 +77,8 @@ export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: H
                 thickness={Math.min(THICKEST_BAR, drawnSlot * 0.7)}
                 color={color}
               />
-            </View>
-          </View>
+            </Box>
+          </Box>
         )}
         {view === drawn &&
           view.count <= FEWEST_BUCKETS &&
@@ -86,19 +94,20 @@ export function HoursBars({ unit, buckets, height, onPressBucket, ...window }: H
       </View>
       <Dates unit={unit} buckets={visible} width={width} />
       {onPressBucket && (
-        <View style={styles.targets}>
+        <Box style={styles.targets}>
           {visible.map((bucket, place) => (
             // Keyed by place, so that the view under a dragging finger stays mounted.
-            <Touchable
+            <Pressable
               key={place}
+              role="button"
               aria-label={describeBucket(unit, bucket)}
               onPress={() => onPressBucket(bucket)}
               style={styles.target}
             >
-              {({ pressed }) => pressed && <View style={styles.pressed} />}
-            </Touchable>
+              {({ pressed }) => pressed && <Box style={styles.pressed} />}
+            </Pressable>
           ))}
-        </View>
+        </Box>
       )}
     </View>
   );

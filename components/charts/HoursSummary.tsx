@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { Txt } from '@/components/ui/Txt';
 import { formatBucketSpan, type HoursSeries } from '@/lib/domain/buckets';
@@ -10,7 +10,7 @@ import { t } from '@/lib/i18n';
 export function HoursSummary({ unit, buckets }: HoursSeries): ReactNode {
   const [from, to] = [buckets[0]?.from, buckets.at(-1)?.to];
   return (
-    <View accessible aria-live="polite">
+    <Box accessible aria-live="polite">
       <Line spread>
         <Txt variant="title" testID="hours-total">
           {from ? formatHours(sumHours(buckets)) : '–'}
@@ -22,6 +22,6 @@ export function HoursSummary({ unit, buckets }: HoursSeries): ReactNode {
       <Txt variant="small" tone="muted" testID="hours-span">
         {from && to ? formatBucketSpan(unit, { from, to }) : t('common.loading')}
       </Txt>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
-import { memo, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { memo, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import type { IconName } from '@/components/ui/Icon';
 import type { Bucket, HoursSeries } from '@/lib/domain/buckets';
 import {
@@ -14,7 +15,6 @@ import {
 } from '@/lib/domain/chartWindow';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { SCALE_WIDTH } from './axes';
 import { HoursBars } from './HoursBars';
 import { HoursSummary } from './HoursSummary';
 import { createWindowGestures } from './windowGestures';
@@ -44,12 +44,10 @@ export const MovableHours = memo(function MovableHours({
 }: MovableHoursProps): ReactNode {
   const zoomable = fixedCount === undefined;
   const total = buckets.length;
-  const [frame, setFrame] = useState<View | null>(null);
-  const [width, setWidth] = useState(1);
   const store = useMemo(() => createWindowStore(latestWindow(total, fixedCount)), [total, fixedCount]);
-  const { gesture, wasDragged } = useMemo(
-    () => createWindowGestures(store, { frame, width, zoomable }),
-    [store, frame, width, zoomable],
+  const { gesture, wasDragged, onFrame } = useMemo(
+    () => createWindowGestures(store, zoomable),
+    [store, zoomable],
   );
   const press = onPressBucket && ((bucket: Bucket) => wasDragged() || onPressBucket(bucket));
 
@@ -60,10 +58,7 @@ export const MovableHours = memo(function MovableHours({
       </Following>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
-          <View
-            ref={setFrame}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - SCALE_WIDTH)}
-          >
+          <View ref={onFrame} collapsable={false}>
             <Following store={store}>
               {(state) => (
                 <HoursBars {...state} unit={unit} buckets={buckets} height={HEIGHT} onPressBucket={press} />
@@ -72,12 +67,12 @@ export const MovableHours = memo(function MovableHours({
           </View>
         </View>
       </GestureDetector>
-      <View style={styles.steps}>
+      <Box style={styles.steps}>
         <Step name="earlier" store={store} />
         {zoomable && <Step name="zoomOut" store={store} />}
         {zoomable && <Step name="zoomIn" store={store} />}
         <Step name="later" store={store} />
-      </View>
+      </Box>
     </>
   );
 });

@@ -1,13 +1,17 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/host';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
 import type { HoursSeries } from '@/lib/domain/buckets';
 import { FEWEST_BUCKETS } from '@/lib/domain/chartWindow';
-import { space, themed } from '@/lib/theme';
+import { readableWidth, space, themed } from '@/lib/theme';
 import { tickLabel } from './chartWords';
 
 /** The scale's column, to the right of the bars. */
 export const SCALE_WIDTH = 36;
+/** The width inside a card on a page. Starting from it, a chart need not wait to be measured. */
+export const usualWidth = (): number =>
+  Math.min(Dimensions.get('window').width, readableWidth.maxWidth) - 4 * space.lg;
 const TICKS = 5;
 const ROUND_TOPS = [1, 2, 3, 4, 5, 6, 8, 10];
 
@@ -25,15 +29,15 @@ export function topOfScale(highest: number): number {
 export const Scale = memo(function Scale({ top }: { top: number }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.scale}>
+    <Box style={styles.scale}>
       {[top, top / 2, 0].map((hours, line) => (
-        <View key={line} style={styles.rule}>
+        <Box key={line} style={styles.rule}>
           <ChartText tone="muted" style={styles.mark}>
             {hours < 10_000 ? hours : `${hours / 1_000}k`}
           </ChartText>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 });
 
@@ -46,7 +50,7 @@ export function Dates({ unit, buckets, width }: DatesProps): ReactNode {
   const styles = useStyles();
   const ticks = buckets.length <= FEWEST_BUCKETS ? buckets.length : TICKS;
   return (
-    <View aria-hidden style={styles.dates}>
+    <Box aria-hidden style={styles.dates}>
       {Array.from({ length: ticks }, (_, tick) => {
         const share = (tick + 0.5) / ticks;
         const index = Math.floor(share * buckets.length);
@@ -58,7 +62,7 @@ export function Dates({ unit, buckets, width }: DatesProps): ReactNode {
           </ChartText>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -6,32 +6,28 @@ import {
   type PinchGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 import { panWindow, zoomWindow } from '@/lib/domain/chartWindow';
+import { SCALE_WIDTH, usualWidth } from './axes';
 import type { WindowStore } from './windowStore';
 
 const DRAG_SLOP = 12;
 /** A finger that strays this far up or down first is scrolling the page. */
 const SCROLL_SLOP = 12;
 
-type Pinch = PinchGestureHandlerEventPayload & { numberOfPointers: number };
+const barsWidth = (): number => usualWidth() - SCALE_WIDTH;
 
-interface Surface {
-  frame: View | null;
-  /** Of the bars, which start at the frame's left edge. */
-  width: number;
-  zoomable: boolean;
-}
+type Pinch = PinchGestureHandlerEventPayload & { numberOfPointers: number };
 
 export interface WindowGestures {
   gesture: ComposedGesture;
+  /** A ref for the chart, whose bars start at its left edge. */
+  onFrame: (view: View | null) => void;
   /** A mouse drag ends in a click on the bar under it. */
   wasDragged: () => boolean;
 }
 
 /** One finger pans and two zoom about their middle. Both work from the window that they began on. */
-export function createWindowGestures(
-  store: WindowStore,
-  { frame, width, zoomable }: Surface,
-): WindowGestures {
+export function createWindowGestures(store: WindowStore, zoomable: boolean): WindowGestures {
+  let frame: View | null = null;
   let panned = store.read().view;
   let pinched = { view: panned, scale: 1, focus: 0, left: 0 };
   let dragged = false;
@@ -43,18 +39,18 @@ export function createWindowGestures(
       panned = store.read().view;
     },
     pan({ translationX }: PanGestureHandlerEventPayload) {
-      store.drag(panWindow(panned, (-translationX / width) * panned.count));
+      store.drag(panWindow(panned, (-translationX / barsWidth()) * panned.count));
     },
     pinchStart({ scale, focalX }: Pinch) {
       // Phones give the focus within the view, and the browser within the page.
       const left = Platform.OS === 'web' ? (frame?.getBoundingClientRect().left ?? 0) : 0;
-      pinched = { view: store.read().view, scale, focus: (focalX - left) / width, left };
+      pinched = { view: store.read().view, scale, focus: (focalX - left) / barsWidth(), left };
     },
     pinch({ scale, focalX, numberOfPointers }: Pinch) {
       // The focus leaps to the other finger when one lifts.
       if (numberOfPointers < 2) return;
       store.drag(
-        zoomWindow(pinched.view, scale / pinched.scale, pinched.focus, (focalX - pinched.left) / width),
+        zoomWindow(pinched.view, scale / pinched.scale, pinched.focus, (focalX - pinched.left) / barsWidth()),
       );
     },
     release() {
@@ -79,5 +75,9 @@ export function createWindowGestures(
     .onUpdate(on.pinch)
     .onEnd(on.release);
 
-  return { gesture: Gesture.Simultaneous(pinch, pan), wasDragged: () => dragged };
+  return {
+    gesture: Gesture.Simultaneous(pinch, pan),
+    onFrame: (view) => void (frame = view),
+    wasDragged: () => dragged,
+  };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
@@ -16,7 +17,7 @@ const ACTIONS = [
 export function QuickActions(): ReactNode {
   const colors = useColors();
   return (
-    <View role="toolbar" aria-label={t('dashboard.quickActions')} style={styles.actions}>
+    <Box role="toolbar" aria-label={t('dashboard.quickActions')} style={styles.actions}>
       {ACTIONS.map(({ name, icon, path }) => {
         const main = name === 'newTask';
         const tone = main ? 'onFill' : 'action';
@@ -34,7 +35,7 @@ export function QuickActions(): ReactNode {
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

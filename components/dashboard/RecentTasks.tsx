@@ -11,14 +11,14 @@ import { CATEGORIES } from '@/lib/domain/vocabulary';
 import { t } from '@/lib/i18n';
 import { useCategoryCountsQuery } from '@/store/api/analyticsApi';
 
-const DAYS = 30;
+export const RECENT_DAYS = 30;
 
 export function RecentTasks(): ReactNode {
-  const range = lastDays(DAYS, useToday());
+  const range = lastDays(RECENT_DAYS, useToday());
   const { data: counts, error, refetch } = useCategoryCountsQuery(range);
   return (
     <>
-      <SectionLabel>{t('dashboard.recentTasks', { days: DAYS })}</SectionLabel>
+      <SectionLabel>{t('dashboard.recentTasks', { days: RECENT_DAYS })}</SectionLabel>
       {error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { HoursBars } from '@/components/charts/HoursBars';
 import { HoursSummary } from '@/components/charts/HoursSummary';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
+import { preloadHours } from '@/components/hours/preloadHours';
 import { Card } from '@/components/ui/Card';
+import { openLoaded } from '@/components/ui/openLoaded';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
@@ -21,7 +22,7 @@ export function TrendCard(): ReactNode {
       ) : (
         <Card
           accessibilityHint={t('hours.openHours')}
-          onPress={() => router.navigate('/hours')}
+          onPress={() => openLoaded('/hours', ...preloadHours())}
           testID="trend-card"
         >
           <HoursSummary {...trend} />

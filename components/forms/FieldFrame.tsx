@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Box } from '@/components/ui/host';
 import { Txt } from '@/components/ui/Txt';
 import { space, textSize } from '@/lib/theme';
 import { useFormScope } from './FormScope';
@@ -48,7 +49,7 @@ interface FieldPairProps {
 }
 
 export function FieldPair({ children }: FieldPairProps): ReactNode {
-  return <View style={styles.pair}>{children}</View>;
+  return <Box style={styles.pair}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { useInputStyles } from '@/components/ui/Input';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { t } from '@/lib/i18n';
@@ -65,7 +66,7 @@ export function PickerField({ choices, optional, ...frame }: PickerFieldProps): 
           )}
         </>
       ) : (
-        <View style={[input.box, styles.box, !!error && input.invalid]}>{picker}</View>
+        <Box style={[input.box, styles.box, !!error && input.invalid]}>{picker}</Box>
       )}
     </FieldFrame>
   );

@@ -58,9 +58,7 @@ export function useRecordForm<Values extends FieldValues>(
     [form, check],
   );
 
-  async function submit(action: (values: Values) => Promise<unknown>): Promise<boolean> {
-    if (busy.current) return false;
-    busy.current = true;
+  async function attempt(action: (values: Values) => Promise<unknown>): Promise<boolean> {
     if (flagged.current.size > 0) form.clearErrors();
     flagged.current.clear();
     try {
@@ -79,9 +77,13 @@ export function useRecordForm<Values extends FieldValues>(
       setFailure(placed.length > 0 && placed.length === problems.length ? undefined : messageOf(error));
       setRefusals((count) => count + 1);
       return false;
-    } finally {
-      busy.current = false;
     }
+  }
+
+  async function submit(action: (values: Values) => Promise<unknown>): Promise<boolean> {
+    if (busy.current) return false;
+    busy.current = true;
+    return attempt(action).finally(() => (busy.current = false));
   }
 
   return { form, submit, failure, refusals, frames };

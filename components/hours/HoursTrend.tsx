@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
 import { MovableHours } from '@/components/charts/MovableHours';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
@@ -13,18 +14,22 @@ import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTrendQuery } from '@/store/api/analyticsApi';
 
-export function HoursTrend(): ReactNode {
-  const [range, setRange] = useState<TrendRange>('month');
+export interface HoursTrendProps {
+  range: TrendRange;
+  onRange: (range: TrendRange) => void;
+}
+
+export function HoursTrend({ range, onRange }: HoursTrendProps): ReactNode {
   const { data: trend = NO_HOURS, error, refetch } = useTrendQuery({ range, today: useToday() });
   return (
-    <View style={styles.trend}>
+    <Box style={styles.trend}>
       <Line role="radiogroup" aria-label={t('hours.range')}>
         {TREND_RANGES.map((each) => (
           <Chip
             key={each}
             label={t(`hours.ranges.${each}`)}
             selected={each === range}
-            onPress={() => setRange(each)}
+            onPress={() => onRange(each)}
             testID={`option-${each}`}
             style={styles.range}
           />
@@ -38,7 +43,7 @@ export function HoursTrend(): ReactNode {
         </Card>
       )}
       <PlotsFailure />
-    </View>
+    </Box>
   );
 }
 

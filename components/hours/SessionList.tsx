@@ -1,63 +1,57 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CardList } from '@/components/swipe/CardList';
+import { Box } from '@/components/ui/host';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import type { SessionEntry } from '@/lib/db/workSessions';
+import type { TrendRange } from '@/lib/domain/trend';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useSessionsInfiniteQuery } from '@/store/api/sessionsApi';
-import { HoursTrend } from './HoursTrend';
+import { HoursTrend, type HoursTrendProps } from './HoursTrend';
 import { SessionRow } from './SessionRow';
 
-const renderRow = ({ item: { key, ...entry } }: { item: SessionEntry & { key: string } }) => (
-  <SessionRow {...entry} />
+type Item = { key: string } & (
+  { type: 'trend'; trend: HoursTrendProps } | { type: 'session'; entry: SessionEntry }
 );
-/** These fit under the trend. The list would fill a whole screen with rows before its first frame. */
-const FIRST_ROWS = 3;
-const FILL_AFTER_MS = 100;
 
-/** The work sessions, latest first, under the trend. */
+const renderItem = ({ item }: { item: Item }): ReactElement =>
+  item.type === 'session' ? (
+    <SessionRow {...item.entry} />
+  ) : (
+    <Box style={styles.trend}>
+      <HoursTrend {...item.trend} />
+      <SectionLabel>{t('hours.sessions')}</SectionLabel>
+    </Box>
+  );
+
+/** The work sessions, latest first, under the trend. That is an item: under a header, the list would draw a whole screen of rows. */
 export function SessionList(): ReactNode {
   const { data, error, refetch, fetchNextPage, hasNextPage } = useSessionsInfiniteQuery();
-  const entries = useMemo(
-    () => data?.pages.flat().map((entry) => ({ key: entry.session.id, ...entry })),
-    [data],
-  );
-  const first = useMemo(() => entries?.slice(0, FIRST_ROWS) ?? [], [entries]);
-  // Not `useDeferredValue`: FlashList takes its data while rendering, and crashes if a tap interrupts that render.
-  const [filled, setFilled] = useState(false);
-  const loaded = entries !== undefined;
-  useEffect(() => {
-    const timer = setTimeout(() => setFilled(loaded), FILL_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [loaded]);
-  const none = entries ? (
-    <EmptyState icon="time" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
-  ) : (
+  const [range, onRange] = useState<TrendRange>('month');
+  const entries = data?.pages.flat() ?? [];
+  const items: Item[] = [
+    { key: 'trend', type: 'trend', trend: { range, onRange } },
+    ...entries.map((entry) => ({ key: entry.session.id, type: 'session', entry }) as const),
+  ];
+  const footer = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : !data ? (
     <LoadingState />
-  );
+  ) : entries.length === 0 ? (
+    <EmptyState icon="time" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
+  ) : null;
   return (
     <CardList
-      items={(filled && entries) || first}
-      renderItem={renderRow}
-      onEndReached={() => filled && hasNextPage && void fetchNextPage()}
-      ListHeaderComponent={Header}
-      ListEmptyComponent={error ? null : none}
-      ListFooterComponent={error ? <ErrorState error={error} onRetry={refetch} /> : null}
+      items={items}
+      renderItem={renderItem}
+      onEndReached={() => hasNextPage && void fetchNextPage()}
+      ListFooterComponent={footer}
     />
   );
 }
 
-function Header(): ReactNode {
-  return (
-    <View style={styles.header}>
-      <HoursTrend />
-      <SectionLabel>{t('hours.sessions')}</SectionLabel>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  header: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  trend: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

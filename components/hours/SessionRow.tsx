@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
 import { STATUS_HUES } from '@/components/tasks/taskLooks';
 import { ask, confirmDelete } from '@/components/ui/dialogs';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
@@ -41,7 +41,7 @@ export const SessionRow = memo(function SessionRow({ session, registration, task
 
   return (
     <SwipeRow id={id} name={name} onOpen={open} onEdit={edit} confirmDelete={mayDelete} onDelete={remove}>
-      <View>
+      <Box>
         <Line spread>
           <Txt variant="strong">{date}</Txt>
           <Txt variant="strong" tone="action">
@@ -61,7 +61,7 @@ export const SessionRow = memo(function SessionRow({ session, registration, task
             {task?.signed && <Pill label={t('terms.status.signed')} hue={STATUS_HUES.signed} />}
           </Line>
         )}
-      </View>
+      </Box>
     </SwipeRow>
   );
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
@@ -52,7 +53,7 @@ export function LockScreen({ away, onUnlocked }: LockScreenProps): ReactNode {
     <Screen first title={t('common.appName')}>
       <Page testID="lock-screen">
         <EmptyState icon="lock-closed" title={t('lock.locked')} message={method && t(`lock.ask.${method}`)}>
-          <View style={styles.buttons}>
+          <Box style={styles.buttons}>
             {method === 'biometric' && (
               <Button icon="finger-print" label={t('lock.unlock')} onPress={() => attempt(verifyOwner)} />
             )}
@@ -66,7 +67,7 @@ export function LockScreen({ away, onUnlocked }: LockScreenProps): ReactNode {
             )}
             {method === 'none' && <Button label={t('lock.turnOff')} onPress={turnOff} />}
             {failed && method !== 'none' && <Notice hue="red" message={t('lock.failed')} />}
-          </View>
+          </Box>
         </EmptyState>
       </Page>
     </Screen>

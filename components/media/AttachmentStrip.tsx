@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Line } from '@/components/ui/Line';
 import { announceFailure } from '@/components/ui/toasts';
@@ -26,7 +27,7 @@ export function AttachmentStrip({ uris, onRemove }: AttachmentStripProps): React
   return (
     <Line>
       {[...new Set(uris)].map((uri, index) => (
-        <View key={uri} style={styles.attachment}>
+        <Box key={uri} style={styles.attachment}>
           <Thumbnail uri={uri} number={index + 1} />
           {onRemove && (
             <IconButton
@@ -35,7 +36,7 @@ export function AttachmentStrip({ uris, onRemove }: AttachmentStripProps): React
               onPress={() => onRemove(uri)}
             />
           )}
-        </View>
+        </Box>
       ))}
     </Line>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { canOpenSystemSettings, openSystemSettings } from '@/lib/device/systemSettings';
@@ -26,7 +27,7 @@ export function PickButtons({
 }: PickButtonsProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       {/* Above the buttons, which may be the last thing in view. */}
       {!!problem && <Notice hue="red" message={problem} testID={`error-${name}`} />}
       {denied && (
@@ -49,7 +50,7 @@ export function PickButtons({
         ))}
         {busy && <ActivityIndicator aria-label={t('media.adding')} color={colors.action} />}
       </Line>
-    </View>
+    </Box>
   );
 }
 

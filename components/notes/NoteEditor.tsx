@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { useField } from '@/components/forms/FormScope';
 import { RecordEditor } from '@/components/forms/RecordEditor';
@@ -7,6 +7,7 @@ import { TextField } from '@/components/forms/TextField';
 import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/host';
 import { noteValues, readNote } from '@/lib/domain/noteForm';
 import type { Edit } from '@/lib/domain/records';
 import { codeKey } from '@/lib/domain/text';
@@ -58,7 +59,7 @@ function CategoryChips(): ReactNode {
     ...suggested.filter((name) => !used.some(({ key }) => key === codeKey(name))),
   ];
   return (
-    <View style={styles.edgeToEdge}>
+    <Box style={styles.edgeToEdge}>
       <ChipRow>
         {names.map((name) => (
           <Chip
@@ -70,7 +71,7 @@ function CategoryChips(): ReactNode {
           />
         ))}
       </ChipRow>
-    </View>
+    </Box>
   );
 }
 

@@ -1,22 +1,31 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CardList } from '@/components/swipe/CardList';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { offerRestore, UNTRACKED } from '@/components/swipe/undo';
 import { Button } from '@/components/ui/Button';
 import { confirmDelete } from '@/components/ui/dialogs';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
+import { AHEAD } from '@/components/ui/openLoaded';
 import { Pill } from '@/components/ui/Pill';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
 import type { NoteFilter, NoteSummary } from '@/lib/db/notes';
 import { t } from '@/lib/i18n';
+import { store } from '@/store';
 import { deletedApi } from '@/store/api/deletedApi';
-import { useNotesQuery } from '@/store/api/notesApi';
+import { notesApi, useNotesQuery } from '@/store/api/notesApi';
 import { useAppDispatch } from '@/store/hooks';
 
 const PAGE = 50;
+
+/** What Notes shows first, for `openLoaded`. */
+export const preloadNotes = (): Promise<unknown>[] => [
+  store.dispatch(notesApi.endpoints.noteCategories.initiate(undefined, AHEAD)),
+  store.dispatch(notesApi.endpoints.notes.initiate({ limit: PAGE }, AHEAD)),
+];
 
 interface NoteListProps extends Omit<NoteFilter, 'limit'> {
   onNew: () => void;
@@ -67,7 +76,7 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
       confirmDelete={() => confirmDelete(t('notes.confirmDelete', { title }), t('notes.deleteHint'))}
       onDelete={remove}
     >
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Txt variant="strong" numberOfLines={2}>
           {title}
         </Txt>
@@ -76,7 +85,7 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
             {opening}
           </Txt>
         )}
-      </View>
+      </Box>
       {!!(category || registration || attachments) && (
         <Line>
           {!!category && <Pill hue="orange" label={category} />}

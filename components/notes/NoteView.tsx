@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -67,8 +67,7 @@ function LinkedText({ text }: { text: string }): ReactNode {
             key={index}
             role="link"
             tone="action"
-            // A real link in the browser, which the keyboard can follow.
-            {...(Platform.OS === 'web' && { href: part.text })}
+            href={part.text}
             onPress={(event) => {
               event.preventDefault();
               openLink(part.text).catch(announceFailure);

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { IconDisc } from '@/components/ui/Icon';
 import { Line } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
@@ -54,7 +55,7 @@ function DueList(): ReactNode {
           style={styles.row}
         >
           <IconDisc name={TAB_LOOKS[current.kind].icon} hue={TAB_LOOKS[current.kind].hue} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Txt variant="strong">{current.title}</Txt>
             <Line>
               <ValidityPill period={current} outlook={outlook} />
@@ -65,7 +66,7 @@ function DueList(): ReactNode {
                 ])}
               </Txt>
             </Line>
-          </View>
+          </Box>
         </Card>
       ))}
       {hidden > 0 && (

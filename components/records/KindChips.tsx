@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/host';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { RECORD_TABS, type RecordTab } from './recordTabs';
@@ -20,23 +21,26 @@ export function KindChips({ selected, onSelect }: KindChipsProps): ReactNode {
     row.current?.scrollTo({ x: Math.max(0, (starts.current[tab] ?? 0) - LEAD_IN), animated: false });
   useEffect(() => reveal(selected), [selected]);
   return (
-    <View role="radiogroup" aria-label={t('records.kinds')} style={styles.chips}>
+    <Box role="radiogroup" aria-label={t('records.kinds')} style={styles.chips}>
       <ChipRow ref={row}>
         {RECORD_TABS.map((tab) => (
-          <Chip
+          <View
             key={tab}
-            label={t(`records.${tab}.tab`)}
-            selected={tab === selected}
-            onPress={() => onSelect(tab)}
             onLayout={({ nativeEvent }) => {
               starts.current[tab] = nativeEvent.layout.x;
               if (tab === selected) reveal(tab);
             }}
-            testID={`option-${tab}`}
-          />
+          >
+            <Chip
+              label={t(`records.${tab}.tab`)}
+              selected={tab === selected}
+              onPress={() => onSelect(tab)}
+              testID={`option-${tab}`}
+            />
+          </View>
         ))}
       </ChipRow>
-    </View>
+    </Box>
   );
 }
 

@@ -4,13 +4,14 @@ import { useField, useFormScope } from '@/components/forms/FormScope';
 import { PickerField } from '@/components/forms/PickerField';
 import { Chip } from '@/components/ui/Chip';
 import { Line } from '@/components/ui/Line';
+import { useToday } from '@/components/ui/useToday';
 import type { CredentialValues } from '@/lib/domain/credentialForm';
 import type { Holding } from '@/lib/domain/holdings';
 import { categoriesIn, LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/licenceCategories';
 import { messageOf } from '@/lib/domain/ruleError';
 import { codeKey } from '@/lib/domain/text';
 import { t } from '@/lib/i18n';
-import { useAircraftModelsQuery } from '@/store/api/recordsApi';
+import { useAircraftModelsQuery, useWorkByModelQuery } from '@/store/api/recordsApi';
 import { CategoriesField } from './LicenceFields';
 import { nameOf } from './removal';
 
@@ -40,6 +41,8 @@ export function EndorsementFields({ licences }: EndorsementFieldsProps): ReactNo
 
 export function CoveredModelsField(): ReactNode {
   const { data: inLogbook, error: failure } = useAircraftModelsQuery();
+  // Counted now, so that the saved card shows its experience at once.
+  useWorkByModelQuery(useToday(), { selectFromResult: () => ({}) });
   const { value: covered, onChange, error } = useField<string[]>('coveredModels');
   const models = new Map([...(inLogbook ?? []), ...covered].map((model) => [codeKey(model), model]));
   const label = t('records.field.coveredModels');

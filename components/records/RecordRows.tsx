@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
@@ -48,7 +49,7 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
       extra={isRenewable(kind) ? { label: t('records.renew'), icon: 'refresh', onPress: renew } : undefined}
       {...holdingRemoval(holding, holdings)}
     >
-      <View style={styles.lines}>
+      <Box style={styles.lines}>
         <Txt variant="strong">{breakAtSlashes(current.title)}</Txt>
         <Line>
           {/* With neither a licence nor an expiry of its own, nothing says that a rating is valid. */}
@@ -79,7 +80,7 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
           </Txt>
         )}
         {!!coveredModels?.length && <RatingExperience models={coveredModels} today={outlook.today} />}
-      </View>
+      </Box>
     </SwipeRow>
   );
 }
@@ -95,13 +96,13 @@ export const periodRowId = ({ id, renewalOf }: Credential): string => (renewalOf
 export function PeriodRow({ period, holding }: PeriodRowProps): ReactNode {
   const isCurrent = period === holding.current;
   return (
-    <View style={styles.history}>
+    <Box style={styles.history}>
       <SwipeRow
         id={periodRowId(period)}
         onOpen={() => openRecord(period.id)}
         {...periodRemoval(period, holding)}
       >
-        <View style={styles.lines}>
+        <Box style={styles.lines}>
           <Line>
             <Txt variant="label">{periodLabel(period)}</Txt>
             <Pill
@@ -110,9 +111,9 @@ export function PeriodRow({ period, holding }: PeriodRowProps): ReactNode {
             />
           </Line>
           <Details lines={[periodInWords(period)]} />
-        </View>
+        </Box>
       </SwipeRow>
-    </View>
+    </Box>
   );
 }
 
@@ -126,7 +127,7 @@ export function EmploymentRow({ job, today }: EmploymentRowProps): ReactNode {
   const state = endDate && endDate < today ? 'ended' : startDate > today ? 'upcoming' : 'current';
   return (
     <SwipeRow id={id} onOpen={() => openRecord(id)} {...employmentRemoval(job)}>
-      <View style={styles.lines}>
+      <Box style={styles.lines}>
         <Txt variant="strong">{job.employer}</Txt>
         <Line>
           <Pill label={t(`records.card.${state}`)} hue={state === 'current' ? 'green' : 'grey'} />
@@ -139,7 +140,7 @@ export function EmploymentRow({ job, today }: EmploymentRowProps): ReactNode {
             joinPresent([job.position, job.location]),
           ]}
         />
-      </View>
+      </Box>
     </SwipeRow>
   );
 }

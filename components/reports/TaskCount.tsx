@@ -1,8 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormScope } from '@/components/forms/FormScope';
+import { Box } from '@/components/ui/host';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { messageOf } from '@/lib/domain/ruleError';
@@ -18,7 +19,7 @@ export function TaskCount(): ReactNode {
   if (!request) return null;
   const problem = error ? messageOf(error) : refusalOf(request.format, found ?? 0);
   return (
-    <View aria-live="polite" testID="report-count" style={styles.count}>
+    <Box aria-live="polite" testID="report-count" style={styles.count}>
       {problem ? (
         <Notice hue="orange" message={problem} />
       ) : (
@@ -26,7 +27,7 @@ export function TaskCount(): ReactNode {
           {found === undefined ? t('common.loading') : t('reports.form.matching', { count: found })}
         </Txt>
       )}
-    </View>
+    </Box>
   );
 }
 

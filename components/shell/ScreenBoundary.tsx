@@ -1,7 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { EmptyState } from '@/components/ui/States';
 import { messageOf } from '@/lib/domain/ruleError';
 import { t } from '@/lib/i18n';
@@ -38,7 +39,7 @@ class CrashBoundary extends Component<BoundaryProps, CrashState> {
 
 /** In a browser a screen behind another keeps its layout and scroll position, but leaves the tab order. */
 function HiddenWhenBehind({ children }: BoundaryProps): ReactNode {
-  return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
+  return <Box style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</Box>;
 }
 
 /** A navigator's `screenLayout`: a crash stays within its screen. */
@@ -48,6 +49,8 @@ export function screenBoundary({ children }: BoundaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  // Containment keeps a change in one screen from laying out the others.
+  screen: { flex: 1, ...Platform.select({ web: { contain: 'strict' } as ViewStyle }) },
+  // Not `content-visibility`, under which each of a list's measurements lays the screen out again.
   behind: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
 });

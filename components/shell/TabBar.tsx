@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, Words } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/lib/i18n';
@@ -20,13 +21,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const current = state.routes[state.index]?.name;
   useWarmUp(navigation);
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
         {TABS.map((tab) => (
           <Tab key={tab.route} tab={tab} selected={tab.route === current} navigation={navigation} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -50,9 +51,9 @@ const Tab = memo(function Tab({ tab: { route, name, icon }, selected, navigation
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
       {/* As in the system's own tab bars, five labels keep their size so that none is cut. */}
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
+      <Words allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
         {label}
-      </Text>
+      </Words>
     </Touchable>
   );
 });

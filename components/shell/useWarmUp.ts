@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
-import { FlatList } from 'react-native';
+import { Modal } from 'react-native';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { TaskView } from '@/components/tasks/view/TaskView';
 import { prepareSchema } from '@/lib/domain/records';
@@ -24,7 +24,7 @@ export function useWarmUp(navigation: BottomTabBarProps['navigation']): void {
     };
     const steps: (() => unknown)[] = [
       preload('tasks/index'),
-      () => [TaskEditor, TaskView, FlatList],
+      () => [TaskEditor, TaskView, Modal],
       () => prepareSchema('task'),
       preload('aircraft/index'),
       preload('records/index'),

@@ -14,12 +14,7 @@ interface ListItem {
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
-  | 'renderItem'
-  | 'onEndReached'
-  | 'ListHeaderComponent'
-  | 'ListEmptyComponent'
-  | 'ListFooterComponent'
-  | 'testID'
+  'renderItem' | 'onEndReached' | 'ListHeaderComponent' | 'ListFooterComponent' | 'testID'
 > {
   items: readonly Item[];
   /** Items of this type stick to the top. */
@@ -37,8 +32,10 @@ const keyOf = (item: ListItem): string => item.key;
 const typeOf = (item: ListItem): string | undefined => item.type;
 // Otherwise a first row that Undo brings back lands above the top of the list.
 const UNANCHORED = { disabled: true };
+// The list otherwise fills the screen two rows at a time, with a layout after each pair.
+const AT_ONCE = { initialDrawBatchSize: 12 };
 
-/** A recycling list of `SwipeRow`s. */
+/** The app's recycling list, mostly of `SwipeRow`s. */
 export function CardList<Item extends ListItem>({
   items: latest,
   stickyType,
@@ -70,6 +67,7 @@ export function CardList<Item extends ListItem>({
       stickyHeaderIndices={sticky}
       onScroll={() => (scrolled.current = true)}
       onEndReachedThreshold={1}
+      overrideProps={AT_ONCE}
       drawDistance={DRAW_AHEAD}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={UNANCHORED}

@@ -8,6 +8,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/lib/i18n';
@@ -52,7 +53,7 @@ export function SwipeBackdrop({ offset, onHeight }: SwipeBackdropProps): ReactNo
       ]}
     >
       {look && (
-        <View style={styles.action}>
+        <Box style={styles.action}>
           <Icon
             name={armed ? look.armedIcon : look.icon}
             size={armed ? 28 : 22}
@@ -61,7 +62,7 @@ export function SwipeBackdrop({ offset, onHeight }: SwipeBackdropProps): ReactNo
           <Txt variant="label" tone={armed ? 'onFill' : undefined} hue={armed ? undefined : look.hue}>
             {t(`common.${action}`)}
           </Txt>
-        </View>
+        </Box>
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/lib/i18n';
@@ -19,13 +20,13 @@ export function SwipeHint(): ReactNode {
   }, [shown, dispatch]);
   if (!shown) return null;
   return (
-    <View testID="swipe-hint" style={styles.hint}>
+    <Box testID="swipe-hint" style={styles.hint}>
       <Icon name="swap-horizontal" color={colors.blue.ink} />
       <Txt variant="small" hue="blue" style={styles.words}>
         {t('swipe.hint')}
       </Txt>
       <Button kind="quiet" label={t('swipe.gotIt')} onPress={() => setShown(false)} />
-    </View>
+    </Box>
   );
 }
 

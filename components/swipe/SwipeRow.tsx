@@ -1,14 +1,20 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, memo, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
 import { claimTouch } from './claimTouch';
-import { createRowController, type RowAction, type RowMotion, type RowRecord } from './rowController';
+import {
+  createRowController,
+  type RowAction,
+  type RowController,
+  type RowMotion,
+  type RowRecord,
+} from './rowController';
 import { Fold, SwipeBackdrop } from './SwipeBackdrop';
 import { useSwipeGesture } from './useSwipeGesture';
 
@@ -21,6 +27,10 @@ const SCREEN_READER_ACTIONS = (['edit', 'delete'] as const).map((name) => ({
   label: t(`common.${name}`),
 }));
 
+/** The card reaches its place by context, so that a recycled row does not set up its gesture and animation again. */
+const CardContext = createContext<ReactNode>(null);
+const SlidingCard = (): ReactNode => use(CardContext);
+
 /** A list's card: tap to open, swipe right to edit, swipe left to delete, or use its menu. */
 export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
   const styles = useStyles();
@@ -29,10 +39,44 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
   const [row] = useState(() => createRowController(record, offset, setMotion));
   useLayoutEffect(() => row.show(record));
   useLayoutEffect(() => row.reset, [row, record.id]);
+
+  const card = (
+    <>
+      <Card
+        testID={`row-${record.id}`}
+        onPress={row.onTap}
+        accessibilityActions={
+          record.extra
+            ? [...SCREEN_READER_ACTIONS, { name: 'extra', label: record.extra.label }]
+            : SCREEN_READER_ACTIONS
+        }
+        onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as RowAction)}
+        style={styles.card}
+      >
+        {children}
+      </Card>
+      <Touchable aria-label={t('swipe.menu', { name: record.name })} onPress={row.onMenu} style={styles.menu}>
+        <Icon name="ellipsis-vertical" size={20} />
+      </Touchable>
+    </>
+  );
+  return (
+    <CardContext value={card}>
+      <Slider row={row} offset={offset} motion={lastMotion?.id === record.id ? lastMotion : undefined} />
+    </CardContext>
+  );
+}
+
+interface SliderProps {
+  row: RowController;
+  offset: SharedValue<number>;
+  motion: RowMotion | undefined;
+}
+
+const Slider = memo(function Slider({ row, offset, motion }: SliderProps): ReactNode {
+  const styles = useStyles();
   const gesture = useSwipeGesture(offset, row);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-
-  const motion = lastMotion?.id === record.id ? lastMotion : undefined;
   const foldsFrom = motion?.foldsFrom;
   const folded = foldsFrom !== undefined;
   return (
@@ -44,31 +88,12 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.slider, sliding, folded && styles.gone]}>
-          <Card
-            testID={`row-${record.id}`}
-            onPress={row.onTap}
-            accessibilityActions={
-              record.extra
-                ? [...SCREEN_READER_ACTIONS, { name: 'extra', label: record.extra.label }]
-                : SCREEN_READER_ACTIONS
-            }
-            onAccessibilityAction={({ nativeEvent }) => row.perform(nativeEvent.actionName as RowAction)}
-            style={styles.card}
-          >
-            {children}
-          </Card>
-          <Touchable
-            aria-label={t('swipe.menu', { name: record.name })}
-            onPress={row.onMenu}
-            style={styles.menu}
-          >
-            <Icon name="ellipsis-vertical" size={20} />
-          </Touchable>
+          <SlidingCard />
         </Animated.View>
       </GestureDetector>
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

@@ -10,7 +10,7 @@ export function startFold(): void {
 
 const foldTimeLeft = (): number => Math.max(0, foldEndsAt - Date.now());
 
-/** A list's data, held back while a row folds: a delete commits sooner than the eye can follow it. */
+/** A list's data, held back while a deleted row folds, so that the eye can follow it. */
 export function useAfterFold<Data>(data: Data): Data {
   const [shown, setShown] = useState(data);
   if (shown !== data && foldTimeLeft() === 0) setShown(data);

@@ -16,7 +16,7 @@ export interface RowRecord {
   onEdit?: () => void;
   /** Asks the user. On false the row springs back. */
   confirmDelete: () => Promise<boolean>;
-  /** Runs as the row folds. If it rejects, the row comes back and the reason is shown. */
+  /** The row folds once it resolves. If it rejects, the row comes back and the reason is shown. */
   onDelete: () => Promise<unknown>;
   /** One more entry for the menu and screen readers. */
   extra?: { label: string; icon: IconName; onPress: () => void };
@@ -78,12 +78,11 @@ export function createRowController(
     try {
       if (id === shown.id) enter('deleting', { id });
       if (!(await record.confirmDelete())) return springBack(record);
-      if (id === shown.id) {
-        startFold();
-        enter('deleting', { id, foldsFrom: height });
-      }
       await record.onDelete();
-      if (id === shown.id) timer = setTimeout(() => springBack(record), STILL_LISTED_MS);
+      if (id !== shown.id) return;
+      startFold();
+      enter('deleting', { id, foldsFrom: height });
+      timer = setTimeout(() => springBack(record), STILL_LISTED_MS);
     } catch (error) {
       springBack(record);
       announceFailure(error);

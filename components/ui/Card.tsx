@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, themed } from '@/lib/theme';
+import { Box, type BoxProps } from './host';
 import { Touchable } from './Touchable';
 
-interface CardProps extends ViewProps {
+interface CardProps extends BoxProps {
   onPress?: () => void;
 }
 
@@ -12,7 +13,7 @@ export function Card({ style, onPress, ...props }: CardProps): ReactNode {
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={cardStyle} />
   ) : (
-    <View {...props} style={cardStyle} />
+    <Box {...props} style={cardStyle} />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, useColors, type Hue } from '@/lib/theme';
+import { Box } from './host';
 import { Icon, type IconName } from './Icon';
 import { Line } from './Line';
 import { Txt } from './Txt';
@@ -19,19 +20,19 @@ export function Notice({ message, hue = 'blue', icon, children, testID }: Notice
   const { tint, ink } = useColors()[hue];
   const calm = hue !== 'red' && hue !== 'orange';
   return (
-    <View
+    <Box
       role={hue === 'red' ? 'alert' : undefined}
       testID={testID}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <View style={styles.message}>
+      <Box style={styles.message}>
         <Icon name={icon ?? (calm ? 'information-circle' : 'alert-circle')} size={20} color={ink} />
         <Txt variant="small" hue={hue} style={styles.words}>
           {message}
         </Txt>
-      </View>
+      </Box>
       {!!children && <Line>{children}</Line>}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CardList } from '@/components/swipe/CardList';
 import { space, themed, TOUCH, useColors } from '@/lib/theme';
+import { Box } from './host';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
@@ -32,14 +34,10 @@ export function OptionList({ searchLabel, optionsFor, selected, onPick, extra }:
   return (
     <>
       <SearchField label={searchLabel} value={search} onChange={setSearch} testID="field-optionSearch" />
-      {extra && <View style={styles.extra}>{extra(search, options)}</View>}
-      <FlatList
-        data={options}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
-        extraData={search}
+      {extra && <Box style={styles.extra}>{extra(search, options)}</Box>}
+      <CardList
+        items={options.map((option) => ({ key: option.value, ...option }))}
+        subject={search}
         renderItem={({ item }) => (
           <Touchable
             onPress={() => onPick(item.value, search)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, themed } from '@/lib/theme';
+import { Box } from './host';
 
 interface ProgressBarProps {
   label: string;
@@ -12,7 +13,7 @@ export function ProgressBar({ label, share }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(share * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -21,8 +22,8 @@ export function ProgressBar({ label, share }: ProgressBarProps): ReactNode {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.done, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.done, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, TOUCH, type Hue } from '@/lib/theme';
 import { Card } from './Card';
+import { Box } from './host';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -23,14 +24,14 @@ export function Row({ title, subtitle, icon, hue, leading, trailing, onPress, te
   return (
     <Card onPress={onPress} testID={testID} style={styles.row}>
       {leading ?? (icon && <IconDisc name={icon} hue={hue} />)}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Txt variant="strong">{title}</Txt>
         {!!subtitle && (
           <Txt variant="small" tone="muted">
             {subtitle}
           </Txt>
         )}
-      </View>
+      </Box>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={20} />)}
     </Card>
   );

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
 import { IconButton } from './Button';
+import { Box } from './host';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
@@ -23,7 +24,7 @@ export const SearchField = memo(function SearchField({
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Input
         aria-label={label}
         placeholder={label}
@@ -36,9 +37,9 @@ export const SearchField = memo(function SearchField({
         testID={testID}
         style={styles.input}
       />
-      <View style={styles.icon}>
+      <Box style={styles.icon}>
         <Icon name="search" size={20} />
-      </View>
+      </Box>
       {value !== '' && (
         <IconButton
           icon="close-circle"
@@ -47,7 +48,7 @@ export const SearchField = memo(function SearchField({
           style={styles.clear}
         />
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, themed, TOUCH } from '@/lib/theme';
+import { Box } from './host';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -20,7 +21,7 @@ export function SegmentedTabs<Value extends string>({
 }: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.bar}>
+    <Box role="tablist" style={styles.bar}>
       {values.map((value) => (
         <Touchable
           key={value}
@@ -36,7 +37,7 @@ export function SegmentedTabs<Value extends string>({
           </Txt>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }
 

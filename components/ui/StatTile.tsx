@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, type Hue } from '@/lib/theme';
 import { Card } from './Card';
+import { Box } from './host';
 import { IconDisc, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -19,12 +20,12 @@ export function StatTile({ label, value, icon, hue, onPress, testID }: StatTileP
   return (
     <Card onPress={onPress} testID={testID} style={styles.tile}>
       <IconDisc name={icon} hue={hue} />
-      <View>
+      <Box>
         <Txt variant="title">{value}</Txt>
         <Txt variant="caption" tone="muted">
           {label}
         </Txt>
-      </View>
+      </Box>
     </Card>
   );
 }

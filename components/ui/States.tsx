@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { messageOf } from '@/lib/domain/ruleError';
 import { t } from '@/lib/i18n';
 import { space, useColors, type Hue } from '@/lib/theme';
 import { Button } from './Button';
+import { Box } from './host';
 import { IconDisc, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, hue, title, message, children }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <IconDisc name={icon} hue={hue} size={72} />
       <Txt variant="heading" style={styles.centred}>
         {title}
@@ -29,7 +30,7 @@ export function EmptyState({ icon, hue, title, message, children }: EmptyStatePr
         </Txt>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -63,9 +64,9 @@ export function LoadingState(): ReactNode {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.state}>
+    <Box role="progressbar" aria-label={t('common.loading')} style={styles.state}>
       {slow && <ActivityIndicator aria-hidden size="large" color={action} />}
-    </View>
+    </Box>
   );
 }
 

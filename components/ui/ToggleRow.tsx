@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/lib/theme';
+import { Box } from './host';
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
@@ -25,15 +26,15 @@ export function ToggleRow({ value, onChange, disabled, testID, ...row }: ToggleR
       <Row
         {...row}
         trailing={
-          <View
+          <Box
             style={[
               styles.track,
               value && styles.on,
               { backgroundColor: value ? colors.action : colors.outline },
             ]}
           >
-            <View style={[styles.thumb, { backgroundColor: colors.card }]} />
-          </View>
+            <Box style={[styles.thumb, { backgroundColor: colors.card }]} />
+          </Box>
         }
       />
     </Touchable>

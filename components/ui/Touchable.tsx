@@ -1,15 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, type View } from 'react-native';
+import type { BoxProps } from './host';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+export interface TouchableProps extends BoxProps {
+  onPress?: () => void;
+  disabled?: boolean;
   ref?: Ref<View>;
 }
 

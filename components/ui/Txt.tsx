@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CODE_FONT, textSize, themed, useColors, type Hue } from '@/lib/theme';
+import { Words, type WordsProps } from './host';
 
-export interface TxtProps extends TextProps {
+export interface TxtProps extends WordsProps {
   variant?: 'title' | 'heading' | 'strong' | 'body' | 'small' | 'label' | 'caption';
   tone?: 'muted' | 'action' | 'danger' | 'onFill';
   hue?: Hue;
@@ -21,7 +22,7 @@ export const Txt = memo(function Txt({
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Text
+    <Words
       {...props}
       style={[
         styles.text,

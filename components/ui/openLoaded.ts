@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 
+/** For `initiate`: fills the cache and leaves it to the screen to subscribe. */
+export const AHEAD = { subscribe: false };
+
 /** Past this, the screen opens anyway and shows that it is loading. */
 const PATIENCE_MS = 100;
 

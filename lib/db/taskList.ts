@@ -1,12 +1,11 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { sumHours } from '@/lib/domain/numbers';
 import type { Grouping, TaskFilter, TaskListing } from '@/lib/domain/taskFilter';
-import { foldedWords } from '@/lib/domain/text';
 import type { Category, Status } from '@/lib/domain/vocabulary';
-import { listedRegistration } from './listedRegistration';
 import type { Db } from './sql';
-import { aircraft, taskDays, taskFacts, tasks, taskWords } from './tables';
+import { taskDays, taskFacts, tasks } from './tables';
 import { taskConditions } from './taskConditions';
+import { searchCondition } from './taskSearch';
 
 /** As much of a task as its card shows, so that thousands of scrolled rows stay small. */
 export interface TaskSummary {
@@ -43,18 +42,6 @@ export interface TaskPage {
 
 const FIRST_PAGE = 20;
 const LATER_PAGES = 100;
-const MOST_TERMS = 12;
-
-/** Every word must occur in the task's text or its registration. `instr` has no wildcards. */
-function searchCondition(search = ''): SQL | undefined {
-  const terms = foldedWords(search).slice(0, MOST_TERMS);
-  if (terms.length === 0) return undefined;
-  const found = terms.map(
-    (term) => sql`(instr(words, ${term}) or ${taskFacts.registration} in (
-      select ${listedRegistration()} from ${aircraft} where instr(lower(replace(replace(registration, '-', ''), ' ', '')), ${term})))`,
-  );
-  return sql`exists (select 1 from ${taskWords} where ${taskWords.seq} = ${taskFacts.seq} and ${and(...found)})`;
-}
 
 interface Source {
   from: SQL;
@@ -65,8 +52,8 @@ interface Source {
   newestGroupFirst: boolean;
 }
 
-function sourceOf(grouping: Grouping, filter: TaskFilter): Source {
-  const where = and(taskConditions(filter), searchCondition(filter.search)) ?? sql`true`;
+function sourceOf(grouping: Grouping, filter: TaskFilter, search: SQL | undefined): Source {
+  const where = and(taskConditions(filter), search) ?? sql`true`;
   if (grouping !== 'date') {
     const group = sql`${grouping === 'ata' ? taskFacts.ata : taskFacts.registration}`;
     return { from: sql`${taskFacts}`, where, group, row: sql`${taskFacts}`, newestGroupFirst: false };
@@ -121,7 +108,7 @@ export async function listTasks(
   { grouping, filter }: TaskListing,
   after: ListPosition | null,
 ): Promise<TaskPage> {
-  const source = sourceOf(grouping, filter);
+  const source = sourceOf(grouping, filter, await searchCondition(db, filter.search));
   const size = after ? LATER_PAGES : FIRST_PAGE;
   const found = await selectRows(db, source, after, size + 1);
   const page = found.slice(0, size);

@@ -178,4 +178,18 @@ test.describe('on a desktop, with reduced motion', () => {
       await atRest();
     }
   });
+
+  test('Tab follows the list from top to bottom, however its rows were recycled', async ({ app, page }) => {
+    await app.start({ credential }, '/records');
+    await app.rows().first().hover();
+    await page.mouse.wheel(0, 900);
+    await app.text('licence no. 10').waitFor();
+    await app.byId('option-typeRating').click();
+    await app.button('Actions for typeRating no. 0').focus();
+    for (let n = 1; n <= 10; n += 1) {
+      await page.keyboard.press('Tab');
+      await page.keyboard.press('Tab');
+      await expect(app.button(`Actions for typeRating no. ${n}`)).toBeFocused();
+    }
+  });
 });

@@ -243,6 +243,6 @@ test('a resumed edit undoes nothing saved since, and is not signed over or by a 
       document.querySelector('[aria-label="Sign off"]')?.outerHTML,
   );
   await app.tap('Save');
-  expect(await (await signOffAtFirst).jsonValue()).toContain('aria-disabled="true"');
+  expect(await (await signOffAtFirst).jsonValue()).toContain(' disabled=""');
   await expect(app.byId('value-description')).toHaveText('Left unsaved');
 });

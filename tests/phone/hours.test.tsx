@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -7,8 +7,6 @@ import { aTask } from '@/tests/support/logbook';
 import { startPhoneApp } from '@/tests/support/phoneApp';
 
 const SLOW = { timeout: 20_000 };
-const layOut = (view, width) =>
-  fireEvent(view, 'layout', { nativeEvent: { layout: { width, height: 140 } } });
 
 test('the Dashboard follows the date, and Hours draws and zooms its trend', async () => {
   const listening = jest.spyOn(AppState, 'addEventListener');
@@ -33,9 +31,7 @@ test('the Dashboard follows the date, and Hours draws and zooms its trend', asyn
   fireEvent.press(screen.getByTestId('trend-card'));
   await screen.findByText('Human factors course', {}, SLOW);
   const chart = screen.getByRole('img', { name: `Hours per day. ${formatDay(day)}: 6 h` });
-  layOut(chart, 336);
-  layOut(screen.getAllByTestId('hours-plot', { includeHiddenElements: true }).at(-1), 300);
-  await screen.findByTestId('chart-bars', { includeHiddenElements: true }, SLOW);
+  await within(chart).findByTestId('chart-bars', { includeHiddenElements: true }, SLOW);
 
   const fingers = { numberOfPointers: 2, focalX: 0 };
   await act(async () =>

@@ -6,6 +6,7 @@ import { BackupSettings } from '@/components/backup/BackupSettings';
 import { UnlockRows } from '@/components/scan/UnlockRows';
 import { ProfileRow, ReminderDaysRow } from '@/components/settings/ProfileRows';
 import { SyncSection } from '@/components/sync/SyncSection';
+import { Later } from '@/components/ui/Later';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -25,20 +26,22 @@ export default function SettingsScreen(): ReactNode {
         <ReminderDaysRow />
         <ReminderNotice />
 
-        <SectionLabel>{t('sync.title')}</SectionLabel>
-        <SyncSection />
+        <Later>
+          <SectionLabel>{t('sync.title')}</SectionLabel>
+          <SyncSection />
 
-        <BackupSettings />
+          <BackupSettings />
 
-        <UnlockRows />
+          <UnlockRows />
 
-        <SectionLabel>{t('settings.about')}</SectionLabel>
-        <Row
-          icon="information-circle"
-          hue="grey"
-          title={t('common.appName')}
-          subtitle={t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
-        />
+          <SectionLabel>{t('settings.about')}</SectionLabel>
+          <Row
+            icon="information-circle"
+            hue="grey"
+            title={t('common.appName')}
+            subtitle={t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+          />
+        </Later>
       </Page>
     </Screen>
   );

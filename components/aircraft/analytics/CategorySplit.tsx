@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePlots } from '@/components/charts/lazyPlots';
 import { CATEGORY_LOOKS } from '@/components/tasks/taskLooks';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
@@ -29,15 +30,15 @@ export function CategorySplit({ counts, onOpen }: CategorySplitProps): ReactNode
   const total = slices.reduce((sum, { value }) => sum + value, 0);
   return (
     <Card style={styles.split}>
-      <View style={styles.ring}>
+      <Box style={styles.ring}>
         {plots && (
           <plots.Ring slices={slices.filter(({ value }) => value > 0)} size={RING} background={colors.card} />
         )}
         <Txt variant="heading" aria-hidden maxFontSizeMultiplier={1.2} style={styles.total}>
           {total}
         </Txt>
-      </View>
-      <View style={styles.legend}>
+      </Box>
+      <Box style={styles.legend}>
         {slices.map(({ category, value, color }) => {
           const name = t(`terms.category.${category}`);
           const tasks = t('analytics.tasks', { count: value });
@@ -50,17 +51,17 @@ export function CategorySplit({ counts, onOpen }: CategorySplitProps): ReactNode
               style={styles.entry}
             >
               <Icon name={CATEGORY_LOOKS[category].icon} color={color} />
-              <View style={styles.words}>
+              <Box style={styles.words}>
                 <Txt variant="label">{name}</Txt>
                 <Txt variant="caption" tone="muted">
                   {tasks}
                 </Txt>
-              </View>
+              </Box>
               <Txt variant="label">{share}</Txt>
             </Touchable>
           );
         })}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usualWidth } from '@/components/charts/axes';
 import { usePlots } from '@/components/charts/lazyPlots';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { Touchable } from '@/components/ui/Touchable';
 import { Txt } from '@/components/ui/Txt';
 import { ataLabel } from '@/lib/constants/ataChapters';
@@ -27,11 +29,11 @@ export function ChapterBars({ chapters, onOpen }: ChapterBarsProps): ReactNode {
   const most = chapters[0]?.tasks ?? 1;
   return (
     <Card>
-      <View>
+      <Box>
         {[...inBatches(all ? chapters : chapters.slice(0, ROWS), ROWS)].map((rows, index) => (
           <Rows key={index} chapters={rows} most={most} onOpen={onOpen} />
         ))}
-      </View>
+      </Box>
       {chapters.length > ROWS && (
         <Button
           kind="secondary"
@@ -46,14 +48,21 @@ export function ChapterBars({ chapters, onOpen }: ChapterBarsProps): ReactNode {
 function Rows({ chapters, most, onOpen }: ChapterBarsProps & { most: number }): ReactNode {
   const colors = useColors();
   const plots = usePlots();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ width, height }, setSize] = useState(() => ({
+    width: usualWidth(),
+    height: chapters.length * TOUCH,
+  }));
   const drop = height / chapters.length / 2 - BAR_RISE;
   // A quarter turn about the middle lays the upright bars along the rows.
   const alongRows = { left: (width - height) / 2, top: (height - width) / 2 + drop };
   return (
-    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        (layout.width !== width || layout.height !== height) && setSize(layout)
+      }
+    >
       {plots && width > 0 && (
-        <View style={[styles.plot, alongRows]}>
+        <Box style={[styles.plot, alongRows]}>
           <plots.Bars
             values={chapters.map(({ tasks }) => tasks)}
             top={most}
@@ -62,7 +71,7 @@ function Rows({ chapters, most, onOpen }: ChapterBarsProps & { most: number }): 
             thickness={THICKNESS}
             color={colors.blue.solid}
           />
-        </View>
+        </Box>
       )}
       {chapters.map(({ ata, tasks }) => (
         <Touchable

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { Icon, IconDisc, type IconName } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
@@ -56,7 +57,7 @@ export function Fold({
         {!chosenOpen && filled > 0 && <Pill hue="blue" label={t('tasks.editor.filled', { count: filled })} />}
         <Icon name={chosenOpen ? 'chevron-up' : 'chevron-down'} size={20} />
       </Touchable>
-      {chosenOpen && <View style={styles.fields}>{children}</View>}
+      {chosenOpen && <Box style={styles.fields}>{children}</Box>}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DateField } from '@/components/forms/DateField';
 import { TextField } from '@/components/forms/TextField';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/host';
 import { Txt } from '@/components/ui/Txt';
 import { newId } from '@/lib/device/newId';
 import { formatHours, sumHours } from '@/lib/domain/numbers';
@@ -33,27 +34,27 @@ export function ShiftFields(): ReactNode {
   return (
     <>
       {fields.map(({ key }, index) => (
-        <View key={key} style={styles.shift}>
-          <View style={styles.date}>
+        <Box key={key} style={styles.shift}>
+          <Box style={styles.date}>
             <DateField
               name={`shifts.${index}.date`}
               label={t('tasks.editor.shiftDate', { number: index + 1 })}
             />
-          </View>
-          <View style={styles.hours}>
+          </Box>
+          <Box style={styles.hours}>
             <TextField
               name={`shifts.${index}.hours`}
               label={t('tasks.editor.shiftHours')}
               keyboardType="numbers-and-punctuation"
             />
-          </View>
+          </Box>
           <IconButton
             icon="trash-outline"
             label={t('tasks.editor.removeShift', { number: index + 1 })}
             onPress={() => remove(index)}
             style={styles.remove}
           />
-        </View>
+        </Box>
       ))}
       <ShiftsTotal />
       <Button kind="secondary" icon="add" label={t('tasks.editor.addShift')} onPress={add} />

@@ -74,7 +74,7 @@ export function useKeptForm(
       formState: { values: true },
       callback: ({ values }) => {
         // Fields also report when they mount.
-        differed ||= JSON.stringify(values) !== opened;
+        differed = differed || JSON.stringify(values) !== opened;
         if (differed) keeper.changed();
       },
     });

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { DateInput } from '@/components/ui/DateInput';
+import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
@@ -86,7 +87,7 @@ function DateRange({ filter, onChange }: FilterProps): ReactNode {
         })}
       </Line>
       {(['from', 'to'] as const).map((end) => (
-        <View key={end} style={styles.end}>
+        <Box key={end} style={styles.end}>
           <Txt variant="label" tone="muted">
             {t(`tasks.list.${end}`)}
           </Txt>
@@ -97,7 +98,7 @@ function DateRange({ filter, onChange }: FilterProps): ReactNode {
             onChange={(day) => change({ ...typed, [end]: day })}
             testID={`field-${end}`}
           />
-        </View>
+        </Box>
       ))}
       {!!filter.from && !!filter.to && filter.to < filter.from && (
         <Txt variant="label" tone="danger" role="alert" testID="error-to">

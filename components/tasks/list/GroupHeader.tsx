@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/host';
 import { Txt } from '@/components/ui/Txt';
 import { ataLabel } from '@/lib/constants/ataChapters';
 import type { GroupTotals } from '@/lib/db/taskList';
@@ -29,14 +30,14 @@ export const GroupHeader = memo(function GroupHeader({
 }: GroupHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View testID={`group-${group}`} style={styles.header}>
+    <Box testID={`group-${group}`} style={styles.header}>
       <Txt variant="label" code={grouping === 'aircraft'} role="heading" aria-level={2} style={styles.title}>
         {TITLES[grouping](group)}
       </Txt>
       <Txt variant="small" tone="muted">
         {joinPresent([t('tasks.count', { count }), formatHours(hours)])}
       </Txt>
-    </View>
+    </Box>
   );
 });
 

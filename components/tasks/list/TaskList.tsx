@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { CardList } from '@/components/swipe/CardList';
 import { Page } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
 import type { GroupTotals, TaskPage, TaskSummary } from '@/lib/db/taskList';
 import type { Grouping, TaskListing } from '@/lib/domain/taskFilter';
-import { useTasksInfiniteQuery } from '@/store/api/tasksApi';
+import { tasksApi, useTasksInfiniteQuery } from '@/store/api/tasksApi';
+import { useAppDispatch } from '@/store/hooks';
 import { GroupHeader } from './GroupHeader';
 import { TaskRow } from './TaskRow';
 
@@ -46,21 +47,31 @@ interface TaskListProps {
 /** Tasks under sticky group headers, a page at a time. The last result stays up until the next is ready. */
 export function TaskList({ listing, empty }: TaskListProps): ReactNode {
   const query = useTasksInfiniteQuery(listing, { selectFromResult: ({ data, error }) => ({ data, error }) });
-  const { data, fetchNextPage } = query;
-  // Made from the pages alone, so that the rows are not drawn again for a listing that has yet to load.
-  const list = useMemo(() => {
-    const last = data?.pages.at(-1);
-    if (!data || !data.pages[0]?.tasks.length) return undefined;
-    return (
-      <CardList
-        items={itemsOf(data.pages)}
-        renderItem={renderItem}
-        stickyType="header"
-        subject={JSON.stringify(last?.listing)}
-        onEndReached={() => last?.next && void fetchNextPage()}
-        testID="task-list"
-      />
-    );
-  }, [data, fetchNextPage]);
-  return <Loaded query={query}>{() => list ?? <Page>{empty}</Page>}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {({ pages }) => (pages[0]?.tasks.length ? <Pages pages={pages} /> : <Page>{empty}</Page>)}
+    </Loaded>
+  );
 }
+
+/** Knows only the pages, so that its rows are not drawn again for a listing that has yet to load. */
+const Pages = memo(function Pages({ pages }: { pages: readonly TaskPage[] }): ReactNode {
+  const dispatch = useAppDispatch();
+  const last = pages.at(-1);
+  const loadMore = (): void => {
+    if (last?.next)
+      void dispatch(
+        tasksApi.endpoints.tasks.initiate(last.listing, { direction: 'forward', subscribe: false }),
+      );
+  };
+  return (
+    <CardList
+      items={itemsOf(pages)}
+      renderItem={renderItem}
+      stickyType="header"
+      subject={JSON.stringify(last?.listing)}
+      onEndReached={loadMore}
+      testID="task-list"
+    />
+  );
+});

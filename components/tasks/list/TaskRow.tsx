@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
 import { confirmTaskDelete, deleteTaskWithUndo, taskName } from '@/components/tasks/taskRemoval';
+import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
-import { openLoaded } from '@/components/ui/openLoaded';
+import { AHEAD, openLoaded } from '@/components/ui/openLoaded';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
 import type { TaskSummary } from '@/lib/db/taskList';
@@ -31,9 +32,7 @@ export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
     <SwipeRow
       id={id}
       name={taskName(task)}
-      onOpen={() =>
-        openLoaded(`/tasks/${id}`, store.dispatch(tasksApi.endpoints.task.initiate(id, { subscribe: false })))
-      }
+      onOpen={() => openLoaded(`/tasks/${id}`, store.dispatch(tasksApi.endpoints.task.initiate(id, AHEAD)))}
       onEdit={() => router.navigate(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
       confirmDelete={() => confirmTaskDelete(task)}
       onDelete={() => deleteTaskWithUndo(id)}
@@ -43,14 +42,14 @@ export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
         onPress: () => router.navigate(`/tasks/new?again=${id}`),
       }}
     >
-      <View style={styles.words}>
-        <View style={styles.top}>
+      <Box style={styles.words}>
+        <Box style={styles.top}>
           <Icon name={icon} size={20} color={colors[hue].ink} />
           <Txt code style={styles.registration}>
             {task.registration || t('tasks.unknownAircraft')}
           </Txt>
           <Pill label={t(`terms.status.${status}`)} hue={STATUS_HUES[status]} />
-        </View>
+        </Box>
         <Txt numberOfLines={2}>{task.description}</Txt>
         <Txt variant="small" tone="muted">
           {joinPresent([
@@ -60,7 +59,7 @@ export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
             formatHours(task.hours),
           ])}
         </Txt>
-      </View>
+      </Box>
     </SwipeRow>
   );
 });

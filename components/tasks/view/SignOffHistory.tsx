@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Txt } from '@/components/ui/Txt';
@@ -35,17 +36,17 @@ export function SignOffHistory({ history }: SignOffHistoryProps): ReactNode {
         const earlier = signings[signings.indexOf(entry) - 1];
         return (
           <Card key={entry.id} testID={`history-${entry.action}`}>
-            <View style={styles.heading}>
+            <Box style={styles.heading}>
               <IconDisc {...LOOKS[entry.action]} />
-              <View style={styles.words}>
+              <Box style={styles.words}>
                 <Txt variant="strong">
                   {joinPresent([t(`terms.signOffAction.${entry.action}`), formatMoment(entry.at)])}
                 </Txt>
                 <Txt variant="small" tone="muted">
                   {joinPresent([entry.signerName, entry.licenceNumber, entry.registration])}
                 </Txt>
-              </View>
-            </View>
+              </Box>
+            </Box>
             {!!entry.reason && <Txt>{entry.reason}</Txt>}
             {earlier && <Changes earlier={earlier} later={entry} />}
             {entry.action === 'signed' && <SignedVersionButton entry={entry} />}
@@ -69,7 +70,7 @@ function Changes({ earlier, later }: ChangesProps): ReactNode {
         {t(changes.length > 0 ? 'tasks.view.changed' : 'tasks.view.unchanged')}
       </Txt>
       {changes.map(({ label, before, after }) => (
-        <View key={label}>
+        <Box key={label}>
           <Txt variant="label">{label}</Txt>
           <Txt variant="small" hue="red">
             {t('tasks.view.was', { text: before || t('tasks.view.blank') })}
@@ -77,7 +78,7 @@ function Changes({ earlier, later }: ChangesProps): ReactNode {
           <Txt variant="small" hue="green">
             {t('tasks.view.now', { text: after || t('tasks.view.blank') })}
           </Txt>
-        </View>
+        </Box>
       ))}
     </>
   );

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/host';
 import { IconDisc } from '@/components/ui/Icon';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
@@ -18,13 +19,13 @@ import { t } from '@/lib/i18n';
 export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode {
   const { icon, hue } = CATEGORY_LOOKS[task.category];
   const signing = signingOf(task, history);
-  const signedAs = signing?.registration !== aircraft?.registration && signing?.registration;
+  const signedAs = signing && signing.registration !== aircraft?.registration ? signing.registration : '';
   const signer = joinPresent([task.signedBy, signing?.licenceNumber ?? task.signerLicence], ', ');
   return (
     <Card onPress={aircraft ? () => router.navigate(`/aircraft/${aircraft.id}`) : undefined}>
       <Line>
         <IconDisc name={icon} hue={hue} />
-        <View style={styles.aircraft}>
+        <Box style={styles.aircraft}>
           <Txt code variant="heading" testID="value-registration">
             {aircraft?.registration ?? t('tasks.unknownAircraft')}
           </Txt>
@@ -35,7 +36,7 @@ export function TaskHeading({ task, aircraft, history }: TaskDetails): ReactNode
               signedAs && t('tasks.view.signedAs', { registration: signedAs }),
             ])}
           </Txt>
-        </View>
+        </Box>
         <Pill label={t(`terms.status.${task.status}`)} hue={STATUS_HUES[task.status]} testID="value-status" />
       </Line>
       {task.status === 'signed' ? (

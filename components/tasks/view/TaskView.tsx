@@ -9,9 +9,9 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Later } from '@/components/ui/Later';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { announceFailure } from '@/components/ui/toasts';
+import { useToday } from '@/components/ui/useToday';
 import type { TaskDetails } from '@/lib/db/taskDetails';
 import { signingDoubts } from '@/lib/domain/signing';
-import { today } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
 import { DisputeNotice } from './DisputeNotice';
@@ -27,6 +27,7 @@ export function TaskView(details: TaskDetails): ReactNode {
   const { task, aircraft, shifts, history, disputedIds } = details;
   const facts = { task, shifts, registration: aircraft?.registration ?? '' };
   const unsaved = useUnsavedFormsQuery().data?.filter(({ values }) => values.id === task.id) ?? [];
+  const today = useToday();
   const editable = task.status !== 'signed' && !task.deleted;
 
   async function remove(): Promise<void> {
@@ -74,7 +75,7 @@ export function TaskView(details: TaskDetails): ReactNode {
           />
         ))}
         <TaskHeading {...details} />
-        {editable && <SigningDoubts doubts={signingDoubts(task, shifts, today())} />}
+        {editable && <SigningDoubts doubts={signingDoubts(task, shifts, today)} />}
         <TaskFacts {...facts} sections={FIRST_SECTIONS} />
         <Later>
           <TaskFacts {...facts} sections={LATER_SECTIONS} />

@@ -1,0 +1,19 @@
+import { AHEAD } from '@/components/ui/openLoaded';
+import { lastDays } from '@/lib/domain/taskFilter';
+import { today } from '@/lib/domain/time';
+import { store } from '@/store';
+import { analyticsApi } from '@/store/api/analyticsApi';
+import { profileApi } from '@/store/api/profileApi';
+import { recordsApi } from '@/store/api/recordsApi';
+import { RECENT_DAYS } from './RecentTasks';
+
+/** Opens the logbook and reads what the Dashboard shows, so that it is drawn once and filled. */
+export function preloadDashboard(): void {
+  const { loggedWork, categoryCounts, trend } = analyticsApi.endpoints;
+  void store.dispatch(loggedWork.initiate(undefined, AHEAD));
+  void store.dispatch(categoryCounts.initiate(lastDays(RECENT_DAYS, today()), AHEAD));
+  void store.dispatch(trend.initiate({ range: 'month', today: today() }, AHEAD));
+  void store.dispatch(recordsApi.endpoints.personalRecords.initiate(undefined, AHEAD));
+  // Last, since the launch gate opens on it.
+  void store.dispatch(profileApi.endpoints.profile.initiate(undefined, AHEAD));
+}

@@ -1,0 +1,34 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+import { foldedWords } from '@/lib/domain/text';
+import { listedRegistration } from './listedRegistration';
+import { among, type Db } from './sql';
+import { aircraft, taskFacts, taskWords } from './tables';
+
+const MOST_TERMS = 12;
+/** Past this many matches, a page fills sooner by walking the list than by gathering them all. */
+const FEW_MATCHES = 500;
+
+/** GLOB finds text twice as fast as `instr`. Brackets make its wildcards plain letters. */
+const containing = (term: string): string => `*${term.replace(/[*?[]/g, '[$&]')}*`;
+
+/** A search as a condition on `task_facts`. Every word must occur in the task's text or its registration. */
+export async function searchCondition(db: Db, search = ''): Promise<SQL | undefined> {
+  // SQLite's patterns end at a NUL.
+  const patterns = foldedWords(search.replaceAll('\0', ' ')).slice(0, MOST_TERMS).map(containing);
+  const matches = and(
+    ...patterns.map(
+      (pattern) => sql`(words glob ${pattern} or +${taskWords.seq} in (
+        select seq from ${taskFacts} named where named.registration in (
+          select ${listedRegistration()} from ${aircraft}
+          where lower(replace(replace(registration, '-', ''), ' ', '')) glob ${pattern})))`,
+    ),
+  );
+  if (!matches) return undefined;
+  const [[json] = ['[]']] = await db.values<[string]>(
+    sql`select json_group_array(seq) from (select seq from ${taskWords} where ${matches} limit ${FEW_MATCHES + 1})`,
+  );
+  const found = JSON.parse(json) as number[];
+  return found.length <= FEW_MATCHES
+    ? among(taskFacts.seq, found)
+    : sql`exists (select 1 from ${taskWords} where ${taskWords.seq} = ${taskFacts.seq} and ${matches})`;
+}
