@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import JSZip from 'jszip';
 import { t } from '@/lib/i18n';
 import { MEGABYTE, refuseOversize, UnrecognisedFile } from './format';
@@ -129,7 +130,12 @@ export async function listZip(source: SourceFile): Promise<ZipEntry[]> {
   return files;
 }
 
-async function unzipAlone(zip: Uint8Array, size: number, advance?: Advance): Promise<Uint8Array> {
+async function unzipAlone(
+  zip: Uint8Array,
+  { unpackedBytes: size, record }: ZipEntry,
+  advance?: Advance,
+): Promise<Uint8Array> {
+  const checksum = uint32(record, DIRECTORY_RECORD.checksum);
   const [file] = Object.values((await JSZip.loadAsync(zip)).files) as [StreamedFile];
   const bytes = new Uint8Array(size);
   let filled = 0;
@@ -140,8 +146,8 @@ async function unzipAlone(zip: Uint8Array, size: number, advance?: Advance): Pro
   };
   await drain(file.internalStream('uint8array'), take, advance);
   if (filled < size) throw new RangeError('Shorter than it claims');
-  // jszip's own check unpacks without a bound, so it comes second.
-  await JSZip.loadAsync(zip, { checkCRC32: true });
+  // jszip's own check would unpack the file a second time, and without a bound.
+  if (crc32(bytes) >>> 0 !== checksum) throw new RangeError('Not what was packed');
   return bytes;
 }
 
@@ -156,5 +162,5 @@ export async function unpack(source: SourceFile, entry: ZipEntry, advance?: Adva
     LOCAL_HEADER.size + uint16(header, LOCAL_HEADER.nameLength) + uint16(header, LOCAL_HEADER.extraLength);
   const packed = await source.read(start, headerBytes + packedBytes);
   const zip = joinBytes([packed, directoryOf([movedTo(record, 0)], packed.length)]);
-  return unzipAlone(zip, unpackedBytes, advance).catch(() => Promise.reject(damaged()));
+  return unzipAlone(zip, entry, advance).catch(() => Promise.reject(damaged()));
 }

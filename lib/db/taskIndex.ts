@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { sumHours } from '@/lib/domain/numbers';
 import type { Task, WorkSession } from '@/lib/domain/records';
 import { signedDigest } from '@/lib/domain/signing';
-import { codeKey, foldedWords } from '@/lib/domain/text';
+import { codeKey, fold, joinPresent } from '@/lib/domain/text';
 import { workDaysOf } from '@/lib/domain/workDays';
 import { listedRegistration } from './listedRegistration';
 import { among, insertRows, isLive, type Db } from './sql';
@@ -71,7 +71,15 @@ export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void
       digest: task.status === 'signed' ? signedDigest(task, sessions) : null,
     });
     days.push(...worked.map(({ day, hours }) => ({ day, startMs, seq, hours })));
-    words.push({ seq, words: foldedWords(SEARCHED_FIELDS.map((field) => task[field]).join(' ')).join(' ') });
+    words.push({
+      seq,
+      words: fold(
+        joinPresent(
+          SEARCHED_FIELDS.map((field) => task[field]),
+          ' ',
+        ),
+      ),
+    });
   }
 
   await db.delete(taskFacts).where(
