@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ImportOffer } from '@/components/backup/ImportOffer';
+import { ImportRow } from '@/components/backup/ImportRow';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { LockSetting } from '@/components/lock/LockSetting';
@@ -26,7 +26,7 @@ export default function OnboardingScreen(): ReactNode {
       buttons={<Button grow label={t('onboarding.start')} onPress={start} />}
     >
       <Txt tone="muted">{t('onboarding.intro')}</Txt>
-      <ImportOffer />
+      <ImportRow title={t('backup.offerTitle')} subtitle={t('backup.offerHint')} />
       <ProfileFields />
 
       <SectionLabel>{t('onboarding.offers')}</SectionLabel>

@@ -5,12 +5,12 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { formatMoment, wallAt } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { BackupProgress } from './BackupProgress';
-import { runExport, runImport } from './outcomes';
+import { ImportRow } from './ImportRow';
+import { runExport } from './outcomes';
 
 export function BackupSettings(): ReactNode {
   const dispatch = useAppDispatch();
-  const progress = useAppSelector((state) => state.backup.progress);
+  const busy = useAppSelector((state) => state.backup.progress !== null);
   const lastExportAt = useAppSelector((state) => state.preferences.lastExportAt);
   const lastExport = lastExportAt
     ? t('backup.lastExport', { date: formatMoment(wallAt(Date.parse(lastExportAt))) })
@@ -18,29 +18,17 @@ export function BackupSettings(): ReactNode {
   return (
     <>
       <SectionLabel>{t('backup.section')}</SectionLabel>
-      {progress ? (
-        <BackupProgress {...progress} />
-      ) : (
-        <>
-          <Row
-            icon="share"
-            title={t('backup.exportTitle')}
-            subtitle={lastExport}
-            trailing={
-              <Button kind="secondary" label={t('backup.export')} onPress={() => void runExport(dispatch)} />
-            }
-          />
-          <Row
-            icon="download"
-            hue="green"
-            title={t('backup.importTitle')}
-            subtitle={t('backup.importHint')}
-            trailing={
-              <Button kind="secondary" label={t('backup.import')} onPress={() => void runImport(dispatch)} />
-            }
-          />
-        </>
+      {!busy && (
+        <Row
+          icon="share"
+          title={t('backup.exportTitle')}
+          subtitle={lastExport}
+          trailing={
+            <Button kind="secondary" label={t('backup.export')} onPress={() => void runExport(dispatch)} />
+          }
+        />
       )}
+      <ImportRow title={t('backup.importTitle')} subtitle={t('backup.importHint')} />
     </>
   );
 }

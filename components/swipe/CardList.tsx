@@ -35,7 +35,7 @@ const UNANCHORED = { disabled: true };
 // The list otherwise fills the screen two rows at a time, with a layout after each pair.
 const AT_ONCE = { initialDrawBatchSize: 12 };
 
-/** The app's recycling list, mostly of `SwipeRow`s. */
+/** A recycling list of `SwipeRow`s. */
 export function CardList<Item extends ListItem>({
   items: latest,
   stickyType,

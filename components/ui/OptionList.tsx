@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { CardList } from '@/components/swipe/CardList';
+import { ScrollView, StyleSheet } from 'react-native';
+import { t } from '@/lib/i18n';
 import { space, themed, TOUCH, useColors } from '@/lib/theme';
 import { Box } from './host';
 import { Icon } from './Icon';
+import { Later } from './Later';
 import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -25,41 +26,67 @@ export interface OptionListProps {
   extra?: (search: string, found: ListOption[]) => ReactNode;
 }
 
+/** A tall phone's worth. */
+const FIRST_ROWS = 14;
+const MOST_ROWS = 300;
+
 /** A searchable list of choices, to fill a tall `Sheet`. */
 export function OptionList({ searchLabel, optionsFor, selected, onPick, extra }: OptionListProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const [search, setSearch] = useState('');
   const options = optionsFor(search);
+  const rows = options
+    .slice(0, MOST_ROWS)
+    .map((option) => (
+      <Option
+        key={option.value}
+        {...option}
+        selected={option.value === selected}
+        onPress={() => onPick(option.value, search)}
+      />
+    ));
   return (
     <>
       <SearchField label={searchLabel} value={search} onChange={setSearch} testID="field-optionSearch" />
       {extra && <Box style={styles.extra}>{extra(search, options)}</Box>}
-      <CardList
-        items={options.map((option) => ({ key: option.value, ...option }))}
-        subject={search}
-        renderItem={({ item }) => (
-          <Touchable
-            onPress={() => onPick(item.value, search)}
-            testID={`option-${item.value}`}
-            style={styles.option}
-          >
-            {!!item.code && (
-              <Txt code tone="action">
-                {item.code}
-              </Txt>
-            )}
-            <Txt style={styles.label}>{item.label}</Txt>
-            {!!item.hint && (
-              <Txt variant="caption" tone="muted">
-                {item.hint}
-              </Txt>
-            )}
-            {item.value === selected && <Icon name="checkmark" color={colors.action} />}
-          </Touchable>
-        )}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {rows.slice(0, FIRST_ROWS)}
+        <Later key={search}>
+          {rows.slice(FIRST_ROWS)}
+          {options.length > MOST_ROWS && (
+            <Txt tone="muted" style={styles.more}>
+              {t('common.searchForMore', { more: options.length - MOST_ROWS })}
+            </Txt>
+          )}
+        </Later>
+      </ScrollView>
     </>
+  );
+}
+
+interface OptionProps extends ListOption {
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Option({ value, code, label, hint, selected, onPress }: OptionProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable onPress={onPress} testID={`option-${value}`} style={styles.option}>
+      {!!code && (
+        <Txt code tone="action">
+          {code}
+        </Txt>
+      )}
+      <Txt style={styles.label}>{label}</Txt>
+      {!!hint && (
+        <Txt variant="caption" tone="muted">
+          {hint}
+        </Txt>
+      )}
+      {selected && <Icon name="checkmark" color={colors.action} />}
+    </Touchable>
   );
 }
 
@@ -77,5 +104,6 @@ const useStyles = themed((colors) =>
       borderBottomColor: colors.divider,
     },
     label: { flex: 1 },
+    more: { padding: space.lg },
   }),
 );

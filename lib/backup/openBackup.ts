@@ -1,6 +1,6 @@
-import { MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES } from '@/lib/domain/media';
 import { messageOf } from '@/lib/domain/ruleError';
 import { t } from '@/lib/i18n';
+import { MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES } from '@/lib/sync/protocol';
 import { MEDIA_FOLDER, RECORDS_FILE, refuseOversize, UnrecognisedFile } from './format';
 import type { Advance } from './progress';
 import type { SourceFile } from './types';

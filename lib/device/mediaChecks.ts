@@ -1,5 +1,6 @@
-import { isMediaId, MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES } from '@/lib/domain/media';
+import { isMediaId } from '@/lib/domain/media';
 import { t } from '@/lib/i18n';
+import { MAX_MEDIA_BYTES, MAX_MEDIA_MEGABYTES } from '@/lib/sync/protocol';
 
 /** The store's rules, the same on phones and in the browser. */
 export function checkStorable(id: string, bytes: Uint8Array): void {

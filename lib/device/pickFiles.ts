@@ -3,8 +3,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { MAX_MEDIA_MEGABYTES, mediaRef, mediaTypeOf } from '@/lib/domain/media';
+import { mediaRef, mediaTypeOf } from '@/lib/domain/media';
 import { t } from '@/lib/i18n';
+import { MAX_MEDIA_MEGABYTES } from '@/lib/sync/protocol';
 
 import { removeMedia, writeMedia } from './mediaStore';
 import { newId } from './newId';

@@ -1,6 +1,3 @@
-export const MAX_MEDIA_MEGABYTES = 25;
-export const MAX_MEDIA_BYTES = MAX_MEDIA_MEGABYTES * 1024 * 1024;
-
 const PREFIX = 'media:';
 const MEDIA_FIELDS = ['photoUri', 'photoUris', 'scanImageUris', 'attachmentUris'];
 

@@ -7,7 +7,9 @@ export const MAX_BATCH_CHANGES = 500;
 export const MAX_BATCH_BYTES = 5 * MEGABYTE;
 /** Leaves room for the envelope, so that any accepted record fits a batch of its own. */
 export const MAX_CHANGE_BYTES = MAX_BATCH_BYTES - 1024;
-export const MAX_MEDIA_BYTES = 25 * MEGABYTE;
+/** Also the limit on the device, so that every stored file can be synced. */
+export const MAX_MEDIA_MEGABYTES = 25;
+export const MAX_MEDIA_BYTES = MAX_MEDIA_MEGABYTES * MEGABYTE;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 

@@ -246,3 +246,13 @@ test('a resumed edit undoes nothing saved since, and is not signed over or by a 
   expect(await (await signOffAtFirst).jsonValue()).toContain(' disabled=""');
   await expect(app.byId('value-description')).toHaveText('Left unsaved');
 });
+
+test('the picker of a large fleet says how many it leaves out, and a search finds them', async ({ app }) => {
+  const fleet = Array.from({ length: 320 }, (_, n) => ({ id: `a${n}`, registration: `N${1000 + n}` }));
+  await app.start({ aircraft: fleet }, '/tasks/new');
+  await app.field('aircraftId').tap();
+  await expect(app.text('Search to find the other 20.')).toBeAttached();
+  await app.fill({ optionSearch: 'n1319' });
+  await app.choose('a319');
+  await expect(app.field('aircraftId')).toContainText('N1319');
+});

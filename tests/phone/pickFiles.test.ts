@@ -16,7 +16,8 @@ import {
 } from '@/lib/device/mediaStore';
 import { openPdf } from '@/lib/device/openPdf';
 import { pickImages, pickPdfs, recoverImages } from '@/lib/device/pickFiles';
-import { MAX_MEDIA_BYTES, mediaIdOf } from '@/lib/domain/media';
+import { mediaIdOf } from '@/lib/domain/media';
+import { MAX_MEDIA_BYTES } from '@/lib/sync/protocol';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

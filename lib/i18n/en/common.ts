@@ -13,6 +13,7 @@ export const common = {
   clearField: 'Clear {{label}}',
   retry: 'Try again',
   all: 'All',
+  searchForMore: 'Search to find the other {{more}}.',
   notSet: 'Not set',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',

@@ -23,6 +23,22 @@ async function listAll(logbook, filter = {}, grouping = 'aircraft') {
   return all;
 }
 
+test.each([499, 500, 501, 650])('a search with %d matches lists and totals them all', async (matches) => {
+  const logbook = openLogbook();
+  const task = Array.from({ length: 700 }, (_, n) =>
+    aTask(n % 2 ? 'a' : 'b', { description: n < matches ? 'Brake worn' : 'Lamp failed', manHours: 1 }),
+  );
+  const aircraft = [
+    { id: 'a', registration: 'G-ABCD' },
+    { id: 'b', registration: 'G-ABCE' },
+  ];
+  await fillLogbook(logbook, { aircraft, task });
+  const { tasks, totals } = await listAll(logbook, { search: 'g-abc brake' }, 'ata');
+  const ids = (list) => list.map(({ id }) => id).sort();
+  expect(ids(tasks)).toEqual(ids(task.slice(0, matches)));
+  expect(totals).toEqual({ 32: { count: matches, hours: matches } });
+});
+
 test('for any filter and grouping, the pages list each task once and the headers equal a plain sum', async () => {
   const records = sampleRecords({ seed: 3, tasks: 400, aircraft: 3, years: 0.3 });
   const logbook = openLogbook();
@@ -105,7 +121,11 @@ describe('with a few tasks', () => {
           dataReference: 'AMM 32-41-11',
           startAt: '2027-01-01T08:00:00+01:00',
         }),
-        aTask('b', { id: 'file', description: 'Loaded nav_db', startAt: '2027-01-02T08:00:00+01:00' }),
+        aTask('b', {
+          id: 'file',
+          description: 'Loaded nav_db [rev 2*]?',
+          startAt: '2027-01-02T08:00:00+01:00',
+        }),
       ],
     });
   });
@@ -123,6 +143,13 @@ describe('with a few tasks', () => {
     ['_', ['file']],
     ["'; --", []],
     ['p%e', []],
+    ['*', ['file']],
+    ['?', ['file']],
+    ['[rev 2*]', ['file']],
+    ['p*e', []],
+    ['s?al', []],
+    ['[sp]eal', []],
+    ['seal\0pompe', []],
   ])('a search for %j finds %j', async (search, ids) => expect(await found({ search })).toEqual(ids));
 
   test('tasks follow a change of registration, and two copies of an aircraft share a history', async () => {
