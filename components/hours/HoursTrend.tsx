@@ -5,6 +5,7 @@ import { MovableHours } from '@/components/charts/MovableHours';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/host';
+import { Later } from '@/components/ui/Later';
 import { Line } from '@/components/ui/Line';
 import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
@@ -13,6 +14,7 @@ import { TREND_RANGES, type TrendRange } from '@/lib/domain/trend';
 import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useTrendQuery } from '@/store/api/analyticsApi';
+import { SILENT } from '@/store/api/logbookApi';
 
 export interface HoursTrendProps {
   range: TrendRange;
@@ -43,8 +45,19 @@ export function HoursTrend({ range, onRange }: HoursTrendProps): ReactNode {
         </Card>
       )}
       <PlotsFailure />
+      <Later>
+        {TREND_RANGES.map((each) => (
+          <SummedAhead key={each} range={each} />
+        ))}
+      </Later>
     </Box>
   );
+}
+
+/** Keeps a range's sums ready, so that choosing it takes no longer in a large logbook than in a small one. */
+function SummedAhead({ range }: Pick<HoursTrendProps, 'range'>): ReactNode {
+  useTrendQuery({ range, today: useToday() }, SILENT);
+  return null;
 }
 
 const styles = StyleSheet.create({

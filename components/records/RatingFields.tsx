@@ -11,6 +11,7 @@ import { categoriesIn, LWTR_CATEGORIES, PART_66_CATEGORIES } from '@/lib/domain/
 import { messageOf } from '@/lib/domain/ruleError';
 import { codeKey } from '@/lib/domain/text';
 import { t } from '@/lib/i18n';
+import { SILENT } from '@/store/api/logbookApi';
 import { useAircraftModelsQuery, useWorkByModelQuery } from '@/store/api/recordsApi';
 import { CategoriesField } from './LicenceFields';
 import { nameOf } from './removal';
@@ -42,7 +43,7 @@ export function EndorsementFields({ licences }: EndorsementFieldsProps): ReactNo
 export function CoveredModelsField(): ReactNode {
   const { data: inLogbook, error: failure } = useAircraftModelsQuery();
   // Counted now, so that the saved card shows its experience at once.
-  useWorkByModelQuery(useToday(), { selectFromResult: () => ({}) });
+  useWorkByModelQuery(useToday(), SILENT);
   const { value: covered, onChange, error } = useField<string[]>('coveredModels');
   const models = new Map([...(inLogbook ?? []), ...covered].map((model) => [codeKey(model), model]));
   const label = t('records.field.coveredModels');

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { TaskView } from '@/components/tasks/view/TaskView';
 import { prepareSchema } from '@/lib/domain/records';
+import { SILENT } from '@/store/api/logbookApi';
 import { useRecentWorkQuery } from '@/store/api/taskEditorApi';
 
 const AFTER_LAUNCH_MS = 400;
@@ -15,7 +16,7 @@ const BETWEEN_STEPS_MS = 50;
  */
 export function useWarmUp(navigation: BottomTabBarProps['navigation']): void {
   // Held for good, so that a new task never waits for it.
-  useRecentWorkQuery(undefined, { selectFromResult: () => ({}) });
+  useRecentWorkQuery(undefined, SILENT);
 
   useEffect(() => {
     const preload = (route: string) => (): void => {

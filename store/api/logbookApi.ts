@@ -20,6 +20,9 @@ export const logbookApi = createApi({
   endpoints: () => ({}),
 });
 
+/** For a query hook that only keeps its data ready, and never draws its component again. */
+export const SILENT = { selectFromResult: (): object => ({}) };
+
 export const outcomeOf = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
   work.then(
     // RTK Query takes `undefined` for a missing answer.
