@@ -1,5 +1,6 @@
-import { Slot } from 'expo-router';
+import { Slot, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { LockGate } from '@/components/lock/LockGate';
 import { watchBrowserBack } from '@/components/forms/useBrowserLeave';
 import { LaunchGate } from '@/components/shell/LaunchGate';
@@ -14,7 +15,8 @@ export default function RootLayout(): ReactNode {
     <Providers>
       <LaunchGate>
         <LockGate>
-          <Slot />
+          {/* On a phone an unknown link can arrive at any time, and only a stack keeps an open form under it. */}
+          {Platform.OS === 'web' ? <Slot /> : <Stack screenOptions={{ headerShown: false }} />}
           <DialogHost />
           <ToastHost />
         </LockGate>

@@ -56,7 +56,7 @@ const unwrapped = (error: unknown): unknown =>
 export function createLogbook(connect: () => Promise<Connection>, environment: Environment): Logbook {
   const listeners = new Set<(topics: Topic[]) => void>();
   let connection: Connection | undefined;
-  let db: Db | undefined;
+  let opening: Promise<[Db, Connection]> | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   async function open(): Promise<[Db, Connection]> {
@@ -65,19 +65,22 @@ export function createLogbook(connect: () => Promise<Connection>, environment: E
       connection = { rows: (...call) => explained(rows(...call)), exec: (script) => explained(exec(script)) };
     }
     const { rows } = connection;
-    if (!db) {
-      await migrate(connection);
-      db = drizzle(async (statement, parameters, method) => {
-        const found = await rows(statement, parameters);
-        return { rows: (method === 'get' ? found[0] : found) as unknown[] };
-      });
-    }
+    await migrate(connection);
+    const db = drizzle(async (statement, parameters, method) => {
+      const found = await rows(statement, parameters);
+      return { rows: (method === 'get' ? found[0] : found) as unknown[] };
+    });
     return [db, connection];
   }
 
   function inTurn<Result>(job: (db: Db, connection: Connection) => Promise<Result>): Promise<Result> {
-    const result = queue
-      .then(async () => job(...(await open())))
+    // Jobs that wait for one opening share its failure, which can take seconds. A later job tries again.
+    const opened = (opening ??= open().catch((error: unknown) => {
+      opening = undefined;
+      throw error;
+    }));
+    const result = Promise.all([opened, queue])
+      .then(([link]) => job(...link))
       .catch((error: unknown) => Promise.reject(unwrapped(error)));
     queue = result.catch(() => undefined);
     return result;

@@ -7,6 +7,7 @@ import { workDaysOf } from '@/lib/domain/workDays';
 import { listedRegistration } from './listedRegistration';
 import { among, insertRows, isLive, type Db } from './sql';
 import { aircraft, disputes, signOffs, taskDays, taskFacts, tasks, taskWords, workSessions } from './tables';
+import { withoutNul } from './taskSearch';
 
 const SEARCHED_FIELDS = [
   'description',
@@ -71,15 +72,8 @@ export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void
       digest: task.status === 'signed' ? signedDigest(task, sessions) : null,
     });
     days.push(...worked.map(({ day, hours }) => ({ day, startMs, seq, hours })));
-    words.push({
-      seq,
-      words: fold(
-        joinPresent(
-          SEARCHED_FIELDS.map((field) => task[field]),
-          ' ',
-        ),
-      ),
-    });
+    const searched = SEARCHED_FIELDS.map((field) => task[field]);
+    words.push({ seq, words: fold(withoutNul(joinPresent(searched, ' '))) });
   }
 
   await db.delete(taskFacts).where(

@@ -8,13 +8,15 @@ const MOST_TERMS = 12;
 /** Past this many matches, a page fills sooner by walking the list than by gathering them all. */
 const FEW_MATCHES = 500;
 
+/** To GLOB, a text or a pattern ends at its first NUL. */
+export const withoutNul = (text: string): string => text.replaceAll('\0', ' ');
+
 /** GLOB finds text twice as fast as `instr`. Brackets make its wildcards plain letters. */
 const containing = (term: string): string => `*${term.replace(/[*?[]/g, '[$&]')}*`;
 
 /** A search as a condition on `task_facts`. Every word must occur in the task's text or its registration. */
 export async function searchCondition(db: Db, search = ''): Promise<SQL | undefined> {
-  // SQLite's patterns end at a NUL.
-  const patterns = foldedWords(search.replaceAll('\0', ' ')).slice(0, MOST_TERMS).map(containing);
+  const patterns = foldedWords(withoutNul(search)).slice(0, MOST_TERMS).map(containing);
   const matches = and(
     ...patterns.map(
       (pattern) => sql`(words glob ${pattern} or +${taskWords.seq} in (

@@ -242,3 +242,11 @@ test('the longest type ratings fit their cards at 200% text size on a small phon
     expect(spill, name).toBeLessThanOrEqual(0.5);
   }
 });
+
+test('a reload keeps the kind of record that was chosen', async ({ app, page }) => {
+  await app.start({}, '/records');
+  await app.choose('lwtr');
+  await page.waitForURL(/lwtr/);
+  await page.reload();
+  await expect(app.byId('option-lwtr')).toBeChecked();
+});

@@ -116,7 +116,7 @@ describe('with a few tasks', () => {
         }),
         aTask('b', {
           id: 'seal',
-          description: 'Seal 50% worn',
+          description: 'Seal\0 50% worn',
           actionTaken: 'Замена',
           dataReference: 'AMM 32-41-11',
           startAt: '2027-01-01T08:00:00+01:00',
