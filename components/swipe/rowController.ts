@@ -68,7 +68,8 @@ export function createRowController(
 
   function springBack({ id }: RowRecord): void {
     if (id !== shown.id) return;
-    enter('returning', { id });
+    // Only a drag is followed by a stray click. After a question the row takes taps at once.
+    enter(state === 'dragged' ? 'returning' : 'resting', { id });
     offset.set(withTiming(0, { duration: RETURN_MS }));
     timer = setTimeout(() => enter('resting'), RETURN_MS);
   }
