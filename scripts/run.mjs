@@ -1,23 +1,32 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
+const optionsWith = (env) => ({
+  cwd: root,
+  stdio: 'inherit',
+  shell: process.platform === 'win32',
+  env: {
+    ...process.env,
+    PATH: `${path.join(root, 'node_modules', '.bin')}${path.delimiter}${process.env.PATH}`,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...env,
+  },
+});
+
 /** Runs a command from the project's root with its own tools on the path, and stops if it fails. */
 export function run(command, args, env = {}) {
-  const { status, error } = spawnSync(command, args, {
-    cwd: root,
-    stdio: 'inherit',
-    shell: process.platform === 'win32',
-    env: {
-      ...process.env,
-      PATH: `${path.join(root, 'node_modules', '.bin')}${path.delimiter}${process.env.PATH}`,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      ...env,
-    },
-  });
+  const { status, error } = spawnSync(command, args, optionsWith(env));
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Like `run`, for commands that use one core each. */
+export async function runTogether(commands) {
+  const exits = commands.map(([command, ...args]) => once(spawn(command, args, optionsWith({})), 'exit'));
+  if ((await Promise.all(exits)).some(([status]) => status !== 0)) process.exit(1);
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { findChromium, findProgram } from './chromium.mjs';
 import { installDependencies } from './dependencies.mjs';
-import { run } from './run.mjs';
+import { run, runTogether } from './run.mjs';
 
 /** The browser tests need Chromium, and read PDFs with Poppler. */
 function installPrograms() {
@@ -23,10 +23,10 @@ function installPrograms() {
 installDependencies();
 installPrograms();
 
+console.log('\n== Lint, formatting and types');
+await runTogether([['npm', 'run', '-s', 'lint'], ['prettier', '--check', '--cache', '.'], ['tsc']]);
+
 const STEPS = {
-  Lint: ['npm', 'run', '-s', 'lint'],
-  Formatting: ['prettier', '--check', '--cache', '.'],
-  Types: ['tsc'],
   'Unit and phone tests': ['jest', '--maxWorkers=100%'],
   // Bytecode adds nothing to this check, and its compiler does not run on Arm Linux.
   'iOS and Android bundles': [

@@ -156,6 +156,8 @@ test.describe('on a desktop, with reduced motion', () => {
       await atRest();
       await drag(0, -200);
       await expect(dialog).toContainText(`Delete ${kind} no. 0?`);
+      // The dialog listens to the keyboard from the moment that it takes the focus.
+      await expect(app.button('Close')).toBeFocused();
       await page.keyboard.press('Escape');
       await atRest();
       await drag(0, 200);
