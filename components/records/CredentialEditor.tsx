@@ -58,7 +58,6 @@ export function CredentialEditor({ initial, holdings, holding, renewed }: Creden
         isRenewable(kind) && (
           <Button
             kind="secondary"
-            icon="refresh"
             label={t('records.renew')}
             onPress={() => router.replace(renewalPath(id))}
           />

@@ -37,6 +37,7 @@
 }
 
 :where(.one-line, .few-lines) {
+  min-width: 0;
   max-width: 100%;
   overflow: hidden;
   text-overflow: ellipsis;
