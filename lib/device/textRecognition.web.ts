@@ -9,6 +9,8 @@ const FILES = '/ocr';
 /** Each worker holds its own copy of the engine, so more would strain a phone's memory. */
 const MAX_WORKERS = 2;
 const SLICE_MS = 30;
+/** For one character, out of 100. Tesseract gives clean print 98 or 99. */
+const MIN_CONFIDENCE = 93.5;
 
 async function runInSlices<Result>(work: Stepwise<Result>, signal: AbortSignal): Promise<Result> {
   for (let pauseAt = 0; ;) {
@@ -57,9 +59,12 @@ const linesOf = ({ blocks }: Page): RecognisedPage =>
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
     .map((line) =>
-      line.words.map(({ text, confidence, bbox: { x0, y0, x1, y1 } }) => ({
+      line.words.map(({ text, symbols, bbox: { x0, y0, x1, y1 } }) => ({
         text,
-        confidence,
+        doubted: symbols
+          .filter((symbol) => symbol.confidence < MIN_CONFIDENCE)
+          .map((symbol) => symbol.text)
+          .join(''),
         left: x0,
         top: y0,
         width: x1 - x0,

@@ -3,6 +3,7 @@ import {
   agreedValue,
   asDigits,
   captionOf,
+  doubtedIn,
   findAll,
   headingOf,
   isLegible,
@@ -69,6 +70,10 @@ function spell(span: Span): string {
   return UNITED_STATES.test(mark) ? mark.replace(/[OI]/g, asDigits) : mark;
 }
 
+/** In a sans-serif face I and l are one stroke, so the engine doubts it. A national form settles which it is. */
+const isCertain = (span: Span): boolean =>
+  isLegible(span) || (/^[Il]+$/.test(doubtedIn(span)) && NATIONAL.test(spell(span)));
+
 const isOtherNumber = (span: Span): boolean =>
   OTHER_NUMBER.test(captionOf(span)) || (!leadOf(span) && OTHER_NUMBER.test(headingOf(span)));
 
@@ -89,7 +94,7 @@ export function proposeRegistration(rows: Row[], fleet: readonly string[]): Prop
   const known = (spans: Span[]) => spans.flatMap((span) => matchFleet(textOf(span)));
   const shaped = (spans: Span[], shape: RegExp) =>
     spans
-      .filter(isLegible)
+      .filter(isCertain)
       .map(spell)
       .filter((mark) => shape.test(mark));
 

@@ -6,7 +6,7 @@ export interface PlacedWord {
   /** Where the word sits in its row's text. */
   start: number;
   end: number;
-  confidence: number;
+  doubted: string;
 }
 
 /** All that is printed at one height of a page. In `text`, a tab stands for the gap between two cells. */
@@ -84,8 +84,8 @@ function toRow(group: LevelWord[]): Row {
     if (last) row.text += word.left - last.right > CELL_GAP * height ? '\t' : ' ';
     const start = row.text.length;
     row.text += text;
-    const { left, width, confidence = 100 } = word;
-    row.words.push({ left, right: left + width, start, end: row.text.length, confidence });
+    const { left, width, doubted = '' } = word;
+    row.words.push({ left, right: left + width, start, end: row.text.length, doubted });
   }
   return row;
 }

@@ -10,7 +10,6 @@ export interface Span {
 /** In text heights: how far a value may sit from its label. */
 const REACH_ACROSS = 22;
 const REACH_DOWN = 4;
-const MIN_CONFIDENCE = 55;
 /** More words than this ahead of a label make it part of a sentence. */
 const FIELD_LEAD_WORDS = 2;
 
@@ -19,9 +18,13 @@ export const textOf = ({ row, start, end }: Span): string => row.text.slice(star
 const wordsOf = ({ row, start, end }: Span): PlacedWord[] =>
   row.words.filter((word) => word.end > start && word.start < end);
 
-/** Whether the engine trusted every word. A doubtful value is left blank. */
-export const isLegible = (span: Span): boolean =>
-  wordsOf(span).every((word) => word.confidence >= MIN_CONFIDENCE);
+export const doubtedIn = (span: Span): string =>
+  wordsOf(span)
+    .map((word) => word.doubted)
+    .join('');
+
+/** Whether the engine trusted every character. A doubtful value is left blank. */
+export const isLegible = (span: Span): boolean => doubtedIn(span) === '';
 
 export function findAll(rows: Row[], pattern: RegExp): Span[] {
   return rows.flatMap((row) =>

@@ -5,8 +5,8 @@ export interface RecognisedWord {
   top: number;
   width: number;
   height: number;
-  /** From 0 to 100. ML Kit's wrapper gives none. */
-  confidence?: number;
+  /** The characters that the engine was not sure of. ML Kit's wrapper does not say. */
+  doubted?: string;
 }
 
 /** The words of one line, in reading order. */

@@ -52,8 +52,21 @@ describe('layout', () => {
   });
 
   it('leaves blank what the engine doubted', () => {
-    const page = typedPage(TABLE).map((line) => line.map((word) => ({ ...word, confidence: 20 })));
+    const page = typedPage(TABLE).map((line) => line.map((word) => ({ ...word, doubted: word.text })));
     expect(readCard([page], known).proposals).toEqual({ dates: [] });
+  });
+
+  it.each([
+    ['EI-DVM', 'I', 'EI-DVM'],
+    ['El-DVM', 'l', 'EI-DVM'],
+    ['I-BIXA', 'II', 'I-BIXA'],
+    ['EI-DVM', 'IV', undefined],
+    ['XU-7I2', 'I', undefined],
+  ])('reads the registration %s, with doubt of %s, as %s', (mark, doubted, value) => {
+    const page = typedPage(`A/C REG: ${mark}`).map((line) =>
+      line.map((word) => (word.text === mark ? { ...word, doubted } : word)),
+    );
+    expect(readCard([page], known).proposals.registration?.value).toBe(value);
   });
 
   it('gives no text for a page of specks', () => {
