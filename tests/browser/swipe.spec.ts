@@ -86,6 +86,26 @@ test('touch: edit, delete, cancel, Undo, a short swipe, a diagonal scroll and tw
   }
 });
 
+test('a deleted row folds away before the list closes up', async ({ app, page }) => {
+  await app.start({ credential }, '/records');
+  const { row, atRest } = listOf(app, 'licence');
+  const { y, height } = await row(0).boundingBox();
+  await swipe(row(0), -200);
+  const firstFold = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const fold = document.querySelector('[data-testid=swipe-fold]');
+          if (fold) resolve(fold.offsetHeight);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+  await app.tap('Delete');
+  expect(await firstFold).toBeCloseTo(height, -1);
+  await expect.poll(async () => (await row(1).boundingBox()).y).toBe(y);
+  await atRest();
+});
+
 test('one row moves at a time, and a recycled row neither stays open nor acts', async ({ app, page }) => {
   await app.start({ credential }, '/records');
   const { row, dialog, atRest, scrollTo } = listOf(app, 'licence');
