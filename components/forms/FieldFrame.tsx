@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Box } from '@/components/ui/host';
 import { Txt } from '@/components/ui/Txt';
-import { space, textSize } from '@/lib/theme';
+import { space, textWidth } from '@/lib/theme';
 import { useFormScope } from './FormScope';
 
 export interface FieldProps {
@@ -54,6 +54,6 @@ export function FieldPair({ children }: FieldPairProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140) },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140) },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { textSize, TOUCH } from '@/lib/theme';
+import { textWidth, TOUCH } from '@/lib/theme';
 import { Box } from './host';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -48,7 +48,7 @@ export function Facts({ children }: FactsProps): ReactNode {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  fact: { flexGrow: 1, flexBasis: '46%', minWidth: textSize(120) },
+  fact: { flexGrow: 1, flexBasis: '46%', minWidth: textWidth(120) },
   wide: { flexBasis: '100%' },
   target: { minHeight: TOUCH },
   link: { textDecorationLine: 'underline' },

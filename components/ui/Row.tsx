@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, TOUCH, type Hue } from '@/lib/theme';
+import { space, textWidth, TOUCH, type Hue } from '@/lib/theme';
 import { Card } from './Card';
 import { Box } from './host';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -38,6 +38,14 @@ export function Row({ title, subtitle, icon, hue, leading, trailing, onPress, te
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH, paddingVertical: space.md },
-  words: { flex: 1, gap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    minHeight: TOUCH,
+    paddingVertical: space.md,
+  },
+  // With large text, a button goes under the words rather than squeezing them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(80), gap: 2 },
 });

@@ -3,7 +3,7 @@ import { LIGHT, type Colors } from './colors';
 
 export { DARK, LIGHT, type Colors, type Hue } from './colors';
 export { CODE_FONT, radius, readableWidth, space, TOUCH } from './metrics';
-export { textSize } from './textSize';
+export { textSize, textWidth } from './textSize';
 
 export const ColorsContext = createContext<Colors>(LIGHT);
 

@@ -38,6 +38,25 @@ const overflowing = (page) =>
       .filter((name) => name?.trim());
   });
 
+/** Words that a squeezed column has split between two lines. */
+const splitWords = (page) =>
+  page.evaluate(() => {
+    const split = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (!text.parentElement.checkVisibility({ visibilityProperty: true })) continue;
+      for (const { 0: word, index } of text.textContent.matchAll(/\p{L}{2,}/gu)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) split.push(word);
+      }
+    }
+    return split;
+  });
+
+const misfits = async (page) => [...(await overflowing(page)), ...(await splitWords(page))];
+
 async function check(app, name) {
   const { page } = app;
   const setTextSize = (size) =>
@@ -60,7 +79,7 @@ async function check(app, name) {
     await drawn();
     await expect
       .configure({ soft: true })
-      .poll(() => overflowing(page), { message: `${name}, ${variant}`, timeout: 3_000 })
+      .poll(() => misfits(page), { message: `${name}, ${variant}`, timeout: 3_000 })
       .toEqual([]);
     await picture(variant);
   }
