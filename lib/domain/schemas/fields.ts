@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { codeKey } from '@/lib/domain/text';
 import { t } from '@/lib/i18n';
 
 export const SHORT_TEXT_LIMIT = 200;
@@ -27,10 +28,15 @@ export const text = (limit = SHORT_TEXT_LIMIT): z.ZodString =>
 export const requiredText = (limit = SHORT_TEXT_LIMIT): z.ZodString =>
   text(limit).regex(/\S/, { error: () => t('problems.required') });
 
-export const choice = <const Values extends readonly [string, ...string[]]>(
+/** Takes a choice in any letter case and spacing, and gives the listed spelling. */
+export function choice<const Values extends readonly [string, ...string[]]>(
   values: Values,
-): z.ZodType<Values[number]> =>
-  z.enum(values, { error: () => t('problems.notAChoice', { choices: values.join(', ') }) });
+): z.ZodType<Values[number]> {
+  const error = (): string => t('problems.notAChoice', { choices: values.join(', ') });
+  const listed = (given: string): string =>
+    values.includes(given) ? given : (values.find((value) => codeKey(value) === codeKey(given)) ?? given);
+  return z.string({ error }).overwrite(listed).pipe(z.enum(values, { error }));
+}
 
 export function amount(least: number, most: number): z.ZodNumber {
   const error = (): string => t('problems.outOfRange', { least, most });
@@ -49,17 +55,25 @@ const badDate = (): string => t('problems.badDate');
 /** Refuses a year typed with two digits, which a date input reads as the first century. */
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d/;
 
-/** Databases and scripts often write a space for the T. */
+/** With the year first, slashes and dots leave no doubt. */
+const hyphenated = (value: string): string => value.replace(/^(\d{4})[/.](\d\d)[/.]/, '$1-$2-');
+
+/** Databases and scripts often write a space for the T, and an offset as +0100 or +01. */
+const inIsoForm = (value: string): string =>
+  hyphenated(value)
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`);
+
 export const moment = z
   .string({ error: badDateTime })
-  .overwrite((value) => value.replace(' ', 'T'))
+  .overwrite(inIsoForm)
   .check(z.iso.datetime({ offset: true, error: badDateTime }))
   .regex(PLAUSIBLE_YEAR, { error: badDateTime });
 
 /** A plain date. One that a file wrote with a time keeps the date as written. */
 export const day = z
   .string({ error: badDate })
-  .transform((value) => value.replace(/[T ]\d\d:\d\d.*$/, ''))
+  .transform((value) => hyphenated(value).replace(/[T ]\d\d:\d\d.*$/, ''))
   .pipe(z.iso.date({ error: badDate }).regex(PLAUSIBLE_YEAR, { error: badDate }));
 
 export const stamp = z.union([moment, z.iso.date()], { error: badDateTime });

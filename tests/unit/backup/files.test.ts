@@ -49,6 +49,14 @@ describe('a backup as people pass it on', () => {
     ['as logbook.json alone', () => json, 1],
     ['with a byte-order mark and CRLF', () => `\ufeff${json.replaceAll('\n', '\r\n')}`, 1],
     ['with a space for the T in its times', () => json.replace(/(\d)T(\d)/g, '$1 $2'), 1],
+    [
+      'with choices in another case and spacing',
+      () => json.replace('"Line"', '" LINE "').replace('completed', 'Completed'),
+      1,
+    ],
+    ['with an offset of +0000', () => json.replace('+00:00', '+0000'), 1],
+    ['with an offset of +00', () => json.replace('+00:00', '+00'), 1],
+    ['with slashes in a date', () => json.replace('2027-01-05T', '2027/01/05 '), 1],
     ['with null fields and arrays', () => backupJson(withNulls, { notes: null, profile: null }), 1],
   ])('%s', async (_, make, missingFiles) => {
     const [device, reference] = [openDevice(), openDevice()];
@@ -63,6 +71,17 @@ describe('a backup as people pass it on', () => {
     const task = [{ ...records.task[0], manHours: null, endAt: '2027-01-05T12:15:00+01:00' }];
     await device.import(backupJson({ task }));
     expect((await device.records()).task[0].manHours).toBe(3.3);
+  });
+
+  test('a date with the year first is read, and one that could be read two ways is refused', async () => {
+    const device = openDevice();
+    const licence = (issueDate) =>
+      backupJson({ credential: [{ id: 'r', kind: 'Type rating', title: 'A320', issueDate, updatedAt }] });
+    await expect(device.import(licence('09/10/2018'))).rejects.toThrow('issueDate "09/10/2018"');
+    await device.import(licence('2018.10.09'));
+    expect((await device.records()).credential).toMatchObject([
+      { kind: 'typeRating', issueDate: '2018-10-09' },
+    ]);
   });
 
   test('a misspelt array is reported, not passed over', async () => {
