@@ -9,7 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ErrorState } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
-import { needingAttention } from '@/lib/domain/holdings';
+import type { Outlook } from '@/lib/domain/expiry';
+import { needingAttention, type Holding } from '@/lib/domain/holdings';
 import { joinPresent } from '@/lib/domain/text';
 import { formatDay } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
@@ -47,27 +48,8 @@ function DueList(): ReactNode {
   const hidden = due.length - limit;
   return (
     <>
-      {due.slice(0, limit).map(({ current }) => (
-        <Card
-          key={current.id}
-          onPress={() => openRecord(current.id)}
-          testID={`expiring-${current.id}`}
-          style={styles.row}
-        >
-          <IconDisc name={TAB_LOOKS[current.kind].icon} hue={TAB_LOOKS[current.kind].hue} />
-          <Box style={styles.words}>
-            <Txt variant="strong">{current.title}</Txt>
-            <Line>
-              <ValidityPill period={current} outlook={outlook} />
-              <Txt variant="small" tone="muted">
-                {joinPresent([
-                  t(`records.${current.kind}.name`),
-                  current.expiryDate && formatDay(current.expiryDate),
-                ])}
-              </Txt>
-            </Line>
-          </Box>
-        </Card>
+      {due.slice(0, limit).map((holding) => (
+        <DueCard key={holding.id} holding={holding} outlook={outlook} />
       ))}
       {hidden > 0 && (
         <Button
@@ -77,6 +59,32 @@ function DueList(): ReactNode {
         />
       )}
     </>
+  );
+}
+
+interface DueCardProps {
+  holding: Holding;
+  outlook: Outlook;
+}
+
+function DueCard({ holding, outlook }: DueCardProps): ReactNode {
+  const { current } = holding;
+  return (
+    <Card onPress={() => openRecord(current.id)} testID={`expiring-${current.id}`} style={styles.row}>
+      <IconDisc name={TAB_LOOKS[current.kind].icon} hue={TAB_LOOKS[current.kind].hue} />
+      <Box style={styles.words}>
+        <Txt variant="strong">{current.title}</Txt>
+        <Line>
+          <ValidityPill holding={holding} outlook={outlook} />
+          <Txt variant="small" tone="muted">
+            {joinPresent([
+              t(`records.${current.kind}.name`),
+              current.expiryDate && formatDay(current.expiryDate),
+            ])}
+          </Txt>
+        </Line>
+      </Box>
+    </Card>
   );
 }
 

@@ -53,7 +53,7 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
         <Txt variant="strong">{breakAtSlashes(current.title)}</Txt>
         <Line>
           {/* With neither a licence nor an expiry of its own, nothing says that a rating is valid. */}
-          {(!licenceIsGone || !!expiryDate) && <ValidityPill period={holding} outlook={outlook} />}
+          {(!licenceIsGone || !!expiryDate) && <ValidityPill holding={holding} outlook={outlook} />}
           {licenceIsGone && <Pill label={t('records.card.licenceDeleted')} hue="grey" />}
           {outlivesLicence && <Pill label={t('records.card.licenceExpired')} hue="red" />}
           {!!category && <Pill label={category} hue="blue" />}

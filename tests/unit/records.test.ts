@@ -11,7 +11,7 @@ import { deleteRecord, listDeleted, restoreRecord } from '@/lib/db/deleted';
 import { readCredential, renewalValues, suggestedExpiry } from '@/lib/domain/credentialForm';
 import { experienceOn, last24Months } from '@/lib/domain/experience';
 import { validityInWords } from '@/lib/domain/expiry';
-import { holdingsOf, needingAttention } from '@/lib/domain/holdings';
+import { holdingsOf, needingAttention, periodToJudge } from '@/lib/domain/holdings';
 import { categoriesIn } from '@/lib/domain/licenceCategories';
 import { reminderSchedule } from '@/lib/domain/reminders';
 import { shiftDay } from '@/lib/domain/time';
@@ -84,6 +84,22 @@ test('records sort by expiry, a rating takes its licence’s, and the Dashboard 
     'second',
     'lapsed',
   ]);
+});
+
+test.each([
+  ['2027-02-01', 'Valid', []],
+  ['2027-02-02', 'Valid from 05 Mar 2027', ['first']],
+  ['2027-03-04', 'Valid from 05 Mar 2027', ['first']],
+  ['2027-03-05', 'Valid', []],
+])('with a gap before its licence’s renewal, on %s a rating reads "%s"', (today, words, listed) => {
+  const ahead = { ...third, issueDate: '2027-03-05' };
+  const holdings = holdingsOf([first, second, ahead, { ...rating, issueDate: '2018-01-01' }]);
+  const period = periodToJudge(
+    holdings.find(({ id }) => id === 'rating'),
+    today,
+  );
+  expect(validityInWords(period, { ...outlook, today })).toBe(words);
+  expect(needingAttention(holdings, { ...outlook, today }).map(({ id }) => id)).toEqual(listed);
 });
 
 test('a renewal copies the licence but not its attachments, and cannot precede it', () => {

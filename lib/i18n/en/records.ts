@@ -92,6 +92,7 @@ export const records = {
     expiring_other: 'Expires in {{count}} days',
     lastDay: 'Expires today',
     expired: 'Expired',
+    lapsed: 'Lapsed',
   },
   card: {
     noExpiry: 'Issued {{date}}, no expiry',
