@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import { foldedWords } from '@/lib/domain/text';
 import { listedRegistration } from './listedRegistration';
 import { among, type Db } from './sql';
@@ -14,15 +14,21 @@ export const withoutNul = (text: string): string => text.replaceAll('\0', ' ');
 /** GLOB finds text twice as fast as `instr`. Brackets make its wildcards plain letters. */
 const containing = (term: string): string => `*${term.replace(/[*?[]/g, '[$&]')}*`;
 
+/** A serial or work order may have been stored with spaces between its letters and its digits. */
+const spaced = (term: string): string => term.replace(/[a-z](?=\d)|\d(?=[a-z])/g, '$& ');
+
+const inWords = (term: string): SQL | undefined =>
+  or(...[...new Set([term, spaced(term)])].map((spelling) => sql`words glob ${containing(spelling)}`));
+
 /** A search as a condition on `task_facts`. Every word must occur in the task's text or its registration. */
 export async function searchCondition(db: Db, search = ''): Promise<SQL | undefined> {
-  const patterns = foldedWords(withoutNul(search)).slice(0, MOST_TERMS).map(containing);
+  const terms = foldedWords(withoutNul(search)).slice(0, MOST_TERMS);
   const matches = and(
-    ...patterns.map(
-      (pattern) => sql`(words glob ${pattern} or +${taskWords.seq} in (
+    ...terms.map(
+      (term) => sql`(${inWords(term)} or +${taskWords.seq} in (
         select seq from ${taskFacts} named where named.registration in (
           select ${listedRegistration()} from ${aircraft}
-          where lower(replace(replace(registration, '-', ''), ' ', '')) glob ${pattern})))`,
+          where lower(replace(replace(registration, '-', ''), ' ', '')) glob ${containing(term)})))`,
     ),
   );
   if (!matches) return undefined;

@@ -41,5 +41,10 @@ export function useTaskListing(): ListingState {
     () => linked ?? chosen ?? defaultListing(role, today),
     [linked, chosen, role, today],
   );
-  return { listing, setListing, search, setSearch };
+  const searchListing = (text: string): void => {
+    // Like any other change, a search leaves the link, so that following it again starts afresh.
+    if (linked) setListing(linked);
+    setSearch(text);
+  };
+  return { listing, setListing, search, setSearch: searchListing };
 }
