@@ -10,6 +10,7 @@ import { exportLogbook, importLogbook } from '@/store/backupSlice';
 /** A dialog, because it outlives the screen: a restored profile ends onboarding. */
 function tell(title: string, ...paragraphs: (string | false)[]): void {
   void ask({
+    outlastsScreen: true,
     title,
     message: paragraphs.filter(Boolean).join('\n\n'),
     answers: [],

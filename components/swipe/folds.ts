@@ -3,10 +3,15 @@ import { useEffect, useState } from 'react';
 export const FOLD_MS = 180;
 
 let foldEndsAt = 0;
+let unfoldLast: (() => void) | undefined;
 
-export function startFold(): void {
+export function startFold(unfold: () => void): void {
   foldEndsAt = Date.now() + FOLD_MS;
+  unfoldLast = unfold;
 }
+
+/** After an Undo so quick that the list never saw the row go. */
+export const undoFold = (): void => unfoldLast?.();
 
 const foldTimeLeft = (): number => Math.max(0, foldEndsAt - Date.now());
 

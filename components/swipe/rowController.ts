@@ -81,9 +81,10 @@ export function createRowController(
       if (!(await record.confirmDelete())) return springBack(record);
       await record.onDelete();
       if (id !== shown.id) return;
-      startFold();
+      const unfold = (): void => void (state === 'deleting' && springBack(record));
+      startFold(unfold);
       enter('deleting', { id, foldsFrom: height });
-      timer = setTimeout(() => springBack(record), STILL_LISTED_MS);
+      timer = setTimeout(unfold, STILL_LISTED_MS);
     } catch (error) {
       springBack(record);
       announceFailure(error);

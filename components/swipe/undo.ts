@@ -2,11 +2,12 @@ import { offerUndo } from '@/components/ui/toasts';
 import type { RecordKey } from '@/lib/db/deleted';
 import { store } from '@/store';
 import { deletedApi } from '@/store/api/deletedApi';
+import { undoFold } from './folds';
 
 /** Rows call the store directly: a mutation hook in each would add a subscription to every row. */
 export const UNTRACKED = { track: false };
 
 export const offerRestore = (message: string, key: RecordKey): void =>
   offerUndo(message, () =>
-    store.dispatch(deletedApi.endpoints.restoreRecord.initiate(key, UNTRACKED)).unwrap(),
+    store.dispatch(deletedApi.endpoints.restoreRecord.initiate(key, UNTRACKED)).unwrap().then(undoFold),
   );

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { t } from '@/lib/i18n';
 import { Button, type ButtonKind } from './Button';
@@ -17,6 +18,8 @@ interface Question<Value extends string> {
   message?: string;
   answers: Answer<Value>[];
   cancelLabel?: string;
+  /** Stays when the screen under it changes. Any other question is then cancelled. */
+  outlastsScreen?: boolean;
 }
 
 interface OpenQuestion extends Question<string> {
@@ -52,6 +55,7 @@ export function DialogHost(): ReactNode {
   };
   return (
     <Sheet title={question.title} onClose={() => answer()}>
+      {!question.outlastsScreen && <ScreenWatch onLeft={() => answer()} />}
       {!!question.message && <Txt>{question.message}</Txt>}
       {question.answers.map(({ value, ...button }) => (
         <Button key={value} {...button} onPress={() => answer(value)} />
@@ -59,4 +63,18 @@ export function DialogHost(): ReactNode {
       <Button kind="secondary" label={question.cancelLabel ?? t('common.cancel')} onPress={() => answer()} />
     </Sheet>
   );
+}
+
+interface ScreenWatchProps {
+  onLeft: () => void;
+}
+
+/** The browser's Back and a tapped reminder both change the screen under an open dialog. */
+function ScreenWatch({ onLeft }: ScreenWatchProps): ReactNode {
+  const path = usePathname();
+  const [openedOn] = useState(path);
+  useEffect(() => {
+    if (path !== openedOn) onLeft();
+  }, [path, openedOn, onLeft]);
+  return null;
 }
