@@ -30,7 +30,7 @@ export function holdSubmit(form: UseFormReturn, until: Promise<void>): void {
   arriving.set(form.control, Promise.all([arriving.get(form.control), until]));
 }
 
-/** `check` throws a `RuleError` for bad values. While errors show, it reruns so that fixed ones clear. */
+/** `check` throws a `RuleError` for bad values. While errors show, it reruns so that they follow the text. */
 export function useRecordForm<Values extends FieldValues>(
   initial: Values,
   check?: (values: Values) => unknown,
@@ -49,13 +49,19 @@ export function useRecordForm<Values extends FieldValues>(
         callback: ({ values, name }) => {
           if (flagged.current.size === 0 || !name) return;
           const remaining = problemsIn(() => check?.(values));
-          for (const field of [...flagged.current].filter((each) => !remaining[each])) {
-            flagged.current.delete(field);
-            form.clearErrors(field);
+          // Removing a row of a list moves the errors under it to other names.
+          const names = new Set([...flagged.current, ...(frames.keys() as Iterable<Path<Values>>)]);
+          flagged.current.clear();
+          for (const field of names) {
+            const [shown, message] = [form.getFieldState(field).error?.message, remaining[field]];
+            if (shown === undefined) continue;
+            if (message === undefined) form.clearErrors(field);
+            else flagged.current.add(field);
+            if (message !== undefined && message !== shown) form.setError(field, { message });
           }
         },
       }),
-    [form, check],
+    [form, frames, check],
   );
 
   async function attempt(action: (values: Values) => Promise<unknown>): Promise<boolean> {

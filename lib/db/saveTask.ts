@@ -1,5 +1,9 @@
+import { roundHours } from '@/lib/domain/numbers';
 import type { Edit, Task, WorkSession } from '@/lib/domain/records';
+import { RuleError } from '@/lib/domain/ruleError';
 import type { TaskChange } from '@/lib/domain/taskForm';
+import { t } from '@/lib/i18n';
+import { findRecord } from './recordRows';
 import { signOffTask } from './signOffs';
 import { liveShifts } from './taskShifts';
 import type { Transaction } from './transaction';
@@ -31,13 +35,24 @@ async function raiseAircraftTotals(
   });
 }
 
+const daysAndHours = (shifts: NonNullable<TaskChange['shownShifts']>): string =>
+  shifts
+    .map(({ date, hours }) => `${date} ${roundHours(hours)}`)
+    .sort()
+    .join();
+
 export async function saveTask(
   tx: Transaction,
-  { task: edit, shifts = [], raiseTotals, signOff }: TaskChange,
+  { task: edit, shifts = [], raiseTotals, signOff, shownShifts }: TaskChange,
 ): Promise<Task> {
   const task = await tx.save('task', edit);
   const isNew = task.createdAt === task.updatedAt;
+  if (isNew && (await findRecord(tx.db, 'aircraft', task.aircraftId))?.deleted)
+    throw new RuleError({ aircraftId: t('problems.aircraftDeleted') });
   if (shifts.length > 0 || !isNew) await saveShifts(tx, task, shifts);
   if (raiseTotals) await raiseAircraftTotals(tx, task);
-  return signOff ? signOffTask(tx, task.id) : task;
+  if (!signOff) return task;
+  if (shownShifts && daysAndHours(shownShifts) !== daysAndHours(await liveShifts(tx.db, [task.id])))
+    throw new RuleError(t('problems.shiftsChanged'));
+  return signOffTask(tx, task.id);
 }

@@ -31,7 +31,8 @@ export async function listUnsavedForms(db: Db): Promise<UnsavedForm[]> {
 
 /** Quiet while the user types: only `announce` makes other screens look again. */
 export async function keepUnsavedForm(tx: Transaction, form: UnsavedForm, announce: boolean): Promise<void> {
-  await writeDeviceState(tx.db, PREFIX + form.key, form);
+  const isAsStored = !form.isNew && form.changed.length === 0;
+  await writeDeviceState(tx.db, PREFIX + form.key, isAsStored ? undefined : form);
   if (announce) tx.topics.add('device');
 }
 

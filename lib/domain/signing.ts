@@ -19,18 +19,22 @@ export type SigningDoubt = 'future' | 'ownInspection' | 'earlyInspection' | 'lon
 export function signingDoubts(
   {
     startAt = '',
+    endAt = '',
     inspectedAt,
     inspectedBy,
     signedBy,
-  }: Partial<Record<'startAt' | 'inspectedAt' | 'inspectedBy' | 'signedBy', string>>,
+  }: Partial<Record<'startAt' | 'endAt' | 'inspectedAt' | 'inspectedBy' | 'signedBy', string>>,
   shifts: readonly { date: string; hours: number }[],
   today: string,
 ): SigningDoubt[] {
   const hoursOn = (day: string): number =>
     shifts.reduce((sum, { date, hours }) => sum + (date === day ? hours : 0), 0);
+  const midnight = Date.parse(`${shiftDay(today, 1)}T00:00`);
   const found: Record<SigningDoubt, boolean> = {
-    // A day's grace, for work entered across time zones.
-    future: dayOf(startAt) > shiftDay(today, 1),
+    // Times are compared as instants, so that work entered in another time zone is not doubted.
+    future: [startAt, endAt, ...shifts.map(({ date }) => `${date}T00:00`)].some(
+      (time) => Date.parse(time) >= midnight,
+    ),
     ownInspection: !!inspectedBy && codeKey(inspectedBy) === codeKey(signedBy ?? ''),
     earlyInspection: !!inspectedAt && Date.parse(inspectedAt) < Date.parse(startAt),
     longDay: shifts.some(({ date }) => hoursOn(date) > MOST_HOURS),

@@ -37,6 +37,8 @@ export interface TaskChange {
   /** Raises the aircraft's totals to the task's hours and cycles. */
   raiseTotals?: boolean;
   signOff?: boolean;
+  /** The shifts as the signer sees them. If the stored ones differ, nothing is signed. */
+  shownShifts?: { date: string; hours: number }[];
 }
 
 const TYPED_FIELDS = [...SECTION_FIELDS, 'signedBy', 'signerLicence', 'aircraftId', 'status'] as TypedField[];
@@ -126,21 +128,45 @@ export const changedFields = (values: TaskValues, baseline: TaskValues): (keyof 
     (field) => JSON.stringify(values[field]) !== JSON.stringify(baseline[field]),
   );
 
-/** Lays an unsaved edit over the task as it is now, so that resuming it undoes nothing saved since. */
+/** What the user has done to the shifts that the form opened with. */
+function shiftEdits({ shifts, bookedShifts }: TaskValues): { written: ShiftValues[]; removedIds: string[] } {
+  const isUntouched = (shift: ShiftValues): boolean =>
+    bookedShifts.some(
+      ({ id, date, hours, note }) =>
+        id === shift.id && date === shift.date && hours === shift.hours && note === shift.note,
+    );
+  return {
+    written: shifts.filter((shift) => !isUntouched(shift)),
+    removedIds: bookedShifts.map(({ id }) => id).filter((id) => !shifts.some((shift) => shift.id === id)),
+  };
+}
+
+/** Lays an unsaved edit over the task as it is now, so that resuming it undoes and hides nothing saved since. */
 export function resumedEdit(
   current: TaskValues,
   left: TaskValues,
   changed: readonly (keyof TaskValues)[],
 ): TaskValues {
-  const taken = changed.includes('shifts') ? [...changed, 'bookedShifts' as const] : changed;
-  return { ...current, ...Object.fromEntries(taken.map((field) => [field, left[field]])) };
+  const { written, removedIds } = shiftEdits(left);
+  const kept = current.shifts.filter(({ id }) => !removedIds.includes(id));
+  return {
+    ...current,
+    ...Object.fromEntries(changed.map((field) => [field, left[field]])),
+    shifts: [...new Map([...kept, ...written].map((shift) => [shift.id, shift])).values()],
+    bookedShifts: current.bookedShifts,
+  };
 }
 
 function readManHours(values: TaskValues): number {
-  const typed = parseHours(values.manHours ?? '');
+  const parseTyped = (): number | undefined => parseHours(values.manHours ?? '');
+  if (values.shifts.length > 0) {
+    // Shifts hide the field and count in its place, so nothing left in it may block the save.
+    const typed = new FormReading().field('manHours', parseTyped);
+    return typed !== undefined && typed <= MOST_HOURS ? typed : (followedHours(values) ?? 0);
+  }
+  const typed = parseTyped();
   if (typed !== undefined) return typed;
-  if ((spanOf(values) ?? 0) > MOST_HOURS && values.shifts.length === 0)
-    throw new RuleError(t('problems.hoursNeeded'));
+  if ((spanOf(values) ?? 0) > MOST_HOURS) throw new RuleError(t('problems.hoursNeeded'));
   return followedHours(values) ?? 0;
 }
 
@@ -150,7 +176,8 @@ function readShift(
   index: number,
 ): Edit<'workSession'> {
   const hours = reading.field(`shifts.${index}.hours`, () => parseHours(typed));
-  const shift = { id, date, hours, note: unlessBlank(note) };
+  // A shift that the form shows is saved, even if it was deleted elsewhere meanwhile.
+  const shift = { id, date, hours, note: unlessBlank(note), deleted: false };
   try {
     checkRecord('workSession', { ...shift, updatedAt: new Date().toISOString() });
   } catch (error) {
@@ -161,18 +188,11 @@ function readShift(
 }
 
 export function readTask(values: TaskValues): TaskChange {
-  const { bookedShifts } = values;
   const reading = new FormReading();
-  const isUntouched = (shift: ShiftValues): boolean =>
-    bookedShifts.some(
-      ({ id, date, hours, note }) =>
-        id === shift.id && date === shift.date && hours === shift.hours && note === shift.note,
-    );
+  const { written, removedIds } = shiftEdits(values);
   const shifts = [
-    ...values.shifts.flatMap((shift, index) => (isUntouched(shift) ? [] : readShift(reading, shift, index))),
-    ...bookedShifts
-      .filter(({ id }) => !values.shifts.some((shift) => shift.id === id))
-      .map(({ id }) => ({ id, deleted: true })),
+    ...written.map((shift) => readShift(reading, shift, values.shifts.indexOf(shift))),
+    ...removedIds.map((id) => ({ id, deleted: true })),
   ];
   const task = reading.edit('task', {
     ...Object.fromEntries(TYPED_FIELDS.map((field) => [field, unlessBlank(values[field])])),
@@ -187,5 +207,5 @@ export function readTask(values: TaskValues): TaskChange {
     scanImageUris: values.scanImageUris,
     source: values.source,
   });
-  return { task, shifts, raiseTotals: values.raiseTotals };
+  return { task, shifts, raiseTotals: values.raiseTotals, shownShifts: typedShifts(values) };
 }

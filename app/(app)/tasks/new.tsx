@@ -39,7 +39,12 @@ export default function NewTaskScreen(): ReactNode {
   if (again) {
     return (
       <LoadedScreen {...screen} query={original}>
-        {({ task }) => editor({ id, ...repeated(task) }, t('tasks.editor.copied'))}
+        {({ task, aircraft }) =>
+          editor(
+            { id, ...repeated(task), ...(aircraft?.deleted && { aircraftId: undefined }) },
+            t('tasks.editor.copied'),
+          )
+        }
       </LoadedScreen>
     );
   }

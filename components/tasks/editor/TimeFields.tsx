@@ -59,7 +59,7 @@ function ManHoursField(): ReactNode {
     tooLong: (spanOf(values) ?? 0) > MOST_HOURS,
     byShift: values.shifts.length > 0,
   }));
-  if (byShift && !error) return null;
+  if (byShift) return null;
 
   const label = t('terms.taskField.manHours');
   const followingHint = tooLong ? t('problems.hoursNeeded') : t('tasks.editor.hoursFollow');

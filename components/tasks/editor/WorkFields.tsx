@@ -23,8 +23,9 @@ export function JobFields({ note }: JobFieldsProps): ReactNode {
   const [carried] = useState(() =>
     note && getValues('source') === 'manual' ? getValues('workOrder') : undefined,
   );
-  // A work order belongs to its aircraft. One that the user typed is theirs to change.
-  const dropCarriedWorkOrder = (): void => {
+  const forgetLastAircraft = (): void => {
+    setValue('raiseTotals', false);
+    // A work order belongs to its aircraft. One that the user typed is theirs to change.
     if (getValues('workOrder') === carried) setValue('workOrder', '');
   };
   const categories = CATEGORIES.map((value) => ({
@@ -38,7 +39,7 @@ export function JobFields({ note }: JobFieldsProps): ReactNode {
       <AircraftField
         name="aircraftId"
         label={t('terms.taskField.aircraftId')}
-        onReplaced={dropCarriedWorkOrder}
+        onReplaced={forgetLastAircraft}
       />
       <FieldPair>
         <TaskText half name="location" autoCorrect={false} />

@@ -17,6 +17,7 @@ export const problems = {
   registrationLength: 'A registration has 3 to 10 characters',
   registrationTaken: '{{registration}} is already in the logbook',
   aircraftRequired: 'Choose an aircraft',
+  aircraftDeleted: 'This aircraft is deleted. Choose another, or restore it from Recently deleted',
   ataRequired: 'Choose an ATA chapter',
   endBeforeStart: 'The end is before the start',
   expiryBeforeIssue: 'The expiry date is before the issue date',
@@ -26,6 +27,7 @@ export const problems = {
   notCompleted: 'Mark the task as completed to sign it off',
   actionNeeded: 'Write the action taken to sign off',
   signerNeeded: 'Enter who signs to sign off',
+  shiftsChanged: 'The task’s shifts changed while this form was open. Save it, check them, and then sign off',
   notSigned: 'This task is not signed',
   missingRecord: 'This record is no longer in the logbook',
   storage: {

@@ -100,7 +100,7 @@ export const tasks = {
     asSigned: 'As signed on {{time}}',
   },
   doubts: {
-    future: 'The start is in the future.',
+    future: 'Some of the work is dated after today.',
     ownInspection: 'The independent inspection is by the signer.',
     earlyInspection: 'The inspection is dated before the work began.',
     longDay: 'One day’s shifts add up to more than 24 hours.',

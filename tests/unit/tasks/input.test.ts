@@ -89,7 +89,7 @@ test('only new, changed and removed shifts are written, and a bad one is named',
   const values = taskValues(aTask('a'), booked);
   const [kept, changed] = values.shifts;
   expect(readTask({ ...values, shifts: [kept, { ...changed, hours: '7:30' }] }).shifts).toEqual([
-    { id: 'changed', date: '2027-01-05', hours: 7.5 },
+    { id: 'changed', date: '2027-01-05', hours: 7.5, deleted: false },
     { id: 'removed', deleted: true },
   ]);
   expect(
@@ -211,4 +211,24 @@ test('what an auditor would query is pointed out before signing', () => {
       '2027-01-06',
     ),
   ).toEqual(['future', 'ownInspection', 'earlyInspection', 'longDay', 'earlyShift']);
+});
+
+test.each([
+  [{ startAt: '2027-01-06T23:59' }, [], false],
+  [{ startAt: '2027-01-07T00:00' }, [], true],
+  [{ endAt: '2027-02-05T08:00:00+00:00' }, [], true],
+  [{}, ['2027-01-06', 'incomplete'], false],
+  [{}, ['2027-01-07'], true],
+])('on 6 January, work at %j with shifts on %j is after today: %s', (times, days, doubted) => {
+  const shifts = days.map((date) => ({ date, hours: 1 }));
+  expect(signingDoubts(aTask('a', times), shifts, '2027-01-06').includes('future')).toBe(doubted);
+});
+
+test.each([
+  ['30', 0],
+  ['two', 0],
+  ['7,5', 7.5],
+])('man-hours left as %j under a shift do not block the save', (manHours, kept) => {
+  const shifts = [{ id: 's', date: '2027-01-05', hours: '15', note: '' }];
+  expect(readTask(form({ manHours, shifts })).task.manHours).toBe(kept);
 });
