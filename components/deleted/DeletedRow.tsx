@@ -13,8 +13,12 @@ import { useRestoreRecordMutation } from '@/store/api/deletedApi';
 
 /** Licences and their periods often share a title, and tasks a description. */
 function describe({ entity, record }: DeletedRecord): { title: string; dates?: string } {
-  if (entity === 'credential')
-    return { title: `${t(`records.${record.kind}.name`)}: ${nameOf(record)}`, dates: periodInWords(record) };
+  if (entity === 'credential') {
+    const dates = record.expiryDate
+      ? periodInWords(record)
+      : t('records.card.issued', { date: formatDay(record.issueDate) });
+    return { title: `${t(`records.${record.kind}.name`)}: ${nameOf(record)}`, dates };
+  }
   return {
     title: recordTitle(entity, record),
     dates: entity === 'task' ? formatMoment(record.startAt) : undefined,

@@ -1,4 +1,4 @@
-import { and, or, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { foldedWords } from '@/lib/domain/text';
 import { listedRegistration } from './listedRegistration';
 import { among, type Db } from './sql';
@@ -15,10 +15,14 @@ export const withoutNul = (text: string): string => text.replaceAll('\0', ' ');
 const containing = (term: string): string => `*${term.replace(/[*?[]/g, '[$&]')}*`;
 
 /** A serial or work order may have been stored with spaces between its letters and its digits. */
-const spaced = (term: string): string => term.replace(/[a-z](?=\d)|\d(?=[a-z])/g, '$& ');
-
-const inWords = (term: string): SQL | undefined =>
-  or(...[...new Set([term, spaced(term)])].map((spelling) => sql`words glob ${containing(spelling)}`));
+function inWords(term: string): SQL {
+  const exact = containing(term);
+  const loose = exact.replace(/[a-z](?=\d)|\d(?=[a-z])/g, '$&*');
+  // The loose pattern goes first, so that few texts need their spaces removed.
+  return loose === exact
+    ? sql`words glob ${exact}`
+    : sql`(words glob ${loose} and replace(words, ' ', '') glob ${exact})`;
+}
 
 /** A search as a condition on `task_facts`. Every word must occur in the task's text or its registration. */
 export async function searchCondition(db: Db, search = ''): Promise<SQL | undefined> {

@@ -1,4 +1,4 @@
-import { compareExpiry, compareText, validityOf, type Outlook, type Period, type Validity } from './expiry';
+import { compareExpiry, compareText, type Period } from './expiry';
 import type { Credential } from './records';
 import type { CredentialKind } from './vocabulary';
 
@@ -57,31 +57,3 @@ export const licencesAmong = (holdings: readonly Holding[]): Holding[] =>
 
 export const ratingsOn = (licence: Holding, holdings: readonly Holding[]): Holding[] =>
   holdings.filter((holding) => holding.licence?.id === licence.id);
-
-/** Renewed from a day yet to come, with no period that covers today. */
-export const isBetweenPeriods = ({ current, periods }: Holding, today: string): boolean =>
-  current.issueDate > today &&
-  periods.some(({ issueDate }) => issueDate <= today) &&
-  periods.every(({ issueDate, expiryDate = today }) => issueDate > today || expiryDate < today);
-
-/** What a card judges validity by. A rating does not start before the licence that it waits for. */
-export function periodToJudge({ issueDate, expiryDate, licence }: Holding, today: string): Period {
-  const waits =
-    licence &&
-    (isBetweenPeriods(licence, today) || licence.periods.every((period) => period.issueDate > today));
-  return { issueDate: waits && licence.issueDate > issueDate ? licence.issueDate : issueDate, expiryDate };
-}
-
-/**
- * What expires soon and then what has expired, each nearest to today first, so that courses that lapsed years
- * ago never push a licence out of view. A rating that only follows its licence is not listed beside it.
- */
-export function needingAttention(holdings: readonly Holding[], outlook: Outlook): Holding[] {
-  // A lapsed licence stops all work, so it outranks the rest.
-  const stopsWork = (holding: Holding): boolean =>
-    isRenewable(holding.current.kind) &&
-    (validityOf(holding.current, outlook) === 'expired' || isBetweenPeriods(holding, outlook.today));
-  const others = (validity: Validity): Holding[] =>
-    holdings.filter((holding) => !stopsWork(holding) && validityOf(holding.current, outlook) === validity);
-  return [...holdings.filter(stopsWork).reverse(), ...others('expiring'), ...others('expired').reverse()];
-}

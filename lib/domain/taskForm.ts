@@ -28,6 +28,8 @@ export interface TaskValues extends Record<TypedField, string>, TypedTimes {
   scanImageUris: string[];
   source: Task['source'];
   raiseTotals: boolean;
+  /** A work order that came from the last task, and so goes if the aircraft is changed. */
+  carriedWorkOrder?: string;
 }
 
 export interface TaskChange {
@@ -84,7 +86,8 @@ export function taskValues(task: Edit<'task'>, shifts: readonly WorkSession[] = 
 /** A manual Line draft that starts now, with `given` laid over it. */
 export function newTaskValues(given: Edit<'task'>, now: number): TaskValues {
   const startAt = momentAt(now - (now % 60_000));
-  return taskValues({ category: 'Line', taskType: 'other', status: 'draft', startAt, ...given });
+  const values = taskValues({ category: 'Line', taskType: 'other', status: 'draft', startAt, ...given });
+  return { ...values, carriedWorkOrder: values.source === 'manual' ? given.workOrder : undefined };
 }
 
 /** What a new task takes from the shift's last one. */
@@ -141,17 +144,29 @@ function shiftEdits({ shifts, bookedShifts }: TaskValues): { written: ShiftValue
   };
 }
 
+/** Fields that mean something only beside the value of another. */
+const OWNERS = [
+  ['signerLicence', 'signedBy'],
+  ['ataSection', 'ataChapter'],
+  ['raiseTotals', 'aircraftId'],
+] as const;
+
 /** Lays an unsaved edit over the task as it is now, so that resuming it undoes and hides nothing saved since. */
 export function resumedEdit(
   current: TaskValues,
   left: TaskValues,
   changed: readonly (keyof TaskValues)[],
 ): TaskValues {
+  const taken = new Set(changed);
+  for (const [field, owner] of OWNERS) {
+    if (taken.has(owner)) taken.add(field);
+    else if (left[owner] !== current[owner]) taken.delete(field);
+  }
   const { written, removedIds } = shiftEdits(left);
   const kept = current.shifts.filter(({ id }) => !removedIds.includes(id));
   return {
     ...current,
-    ...Object.fromEntries(changed.map((field) => [field, left[field]])),
+    ...Object.fromEntries([...taken].map((field) => [field, left[field]])),
     shifts: [...new Map([...kept, ...written].map((shift) => [shift.id, shift])).values()],
     bookedShifts: current.bookedShifts,
   };

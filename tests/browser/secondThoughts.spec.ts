@@ -29,6 +29,19 @@ test('what belonged to the last aircraft or signer does not pass to the next', a
   await expect(app.byId('aircraft-summary')).toContainText('200 hours');
 });
 
+test('a carried work order stays with its aircraft, also in a resumed form', async ({ app }) => {
+  const last = aTask('a320', { workOrder: 'WO-1', updatedAt: new Date().toISOString() });
+  await app.start({ aircraft, task: [last] });
+  await app.tap('New task');
+  await app.fill({ description: 'Interrupted' });
+  await app.tap('Back');
+  await app.tap('Continue');
+  await expect(app.field('workOrder')).toHaveValue('WO-1');
+  await app.field('aircraftId').tap();
+  await app.choose('b737');
+  await expect(app.field('workOrder')).toHaveValue('');
+});
+
 test('errors follow their text, also when a shift above them is removed', async ({ app }) => {
   await app.start(
     { aircraft, task: [aTask('a320', { id: 'check', category: 'Base' })] },

@@ -209,6 +209,8 @@ test.describe('on a desktop, with reduced motion', () => {
     await app.byId('option-typeRating').click();
     await app.button('Actions for typeRating no. 0').focus();
     for (let n = 1; n <= 10; n += 1) {
+      // A row is drawn a frame after the focus has scrolled the list.
+      await app.byId(`row-typeRating${n}`).waitFor();
       await page.keyboard.press('Tab');
       await page.keyboard.press('Tab');
       await expect(app.button(`Actions for typeRating no. ${n}`)).toBeFocused();

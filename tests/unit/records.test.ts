@@ -11,7 +11,8 @@ import { deleteRecord, listDeleted, restoreRecord } from '@/lib/db/deleted';
 import { readCredential, renewalValues, suggestedExpiry } from '@/lib/domain/credentialForm';
 import { experienceOn, last24Months } from '@/lib/domain/experience';
 import { validityInWords } from '@/lib/domain/expiry';
-import { holdingsOf, needingAttention, periodToJudge } from '@/lib/domain/holdings';
+import { holdingsOf } from '@/lib/domain/holdings';
+import { needingAttention, standingsOf } from '@/lib/domain/standing';
 import { categoriesIn } from '@/lib/domain/licenceCategories';
 import { reminderSchedule } from '@/lib/domain/reminders';
 import { shiftDay } from '@/lib/domain/time';
@@ -86,20 +87,39 @@ test('records sort by expiry, a rating takes its licence’s, and the Dashboard 
   ]);
 });
 
+const wordsOn = (today, holding) =>
+  standingsOf(holding, { ...outlook, today })
+    .map(({ words }) => words)
+    .join(', ');
+
 test.each([
-  ['2027-02-01', 'Valid', []],
-  ['2027-02-02', 'Valid from 05 Mar 2027', ['first']],
-  ['2027-03-04', 'Valid from 05 Mar 2027', ['first']],
-  ['2027-03-05', 'Valid', []],
-])('with a gap before its licence’s renewal, on %s a rating reads "%s"', (today, words, listed) => {
-  const ahead = { ...third, issueDate: '2027-03-05' };
-  const holdings = holdingsOf([first, second, ahead, { ...rating, issueDate: '2018-01-01' }]);
-  const period = periodToJudge(
-    holdings.find(({ id }) => id === 'rating'),
-    today,
-  );
-  expect(validityInWords(period, { ...outlook, today })).toBe(words);
-  expect(needingAttention(holdings, { ...outlook, today }).map(({ id }) => id)).toEqual(listed);
+  ['2027-02-02', '2027-01-27', 'Valid from 02 Feb 2027', 'Valid', []],
+  ['2027-03-05', '2026-10-01', 'Valid from 05 Mar 2027', 'Valid', []],
+  ['2027-03-05', '2027-01-27', 'Expires in 5 days, Valid from 05 Mar 2027', 'Valid', ['first']],
+  ['2027-03-05', '2027-02-02', 'Lapsed, Valid from 05 Mar 2027', 'Valid from 05 Mar 2027', ['first']],
+  ['2027-03-05', '2027-03-05', 'Valid', 'Valid', []],
+])(
+  'a licence that ends on 1 February and is renewed from %s reads, on %s, "%s"',
+  (issueDate, today, ofLicence, ofRating, listed) => {
+    const holdings = holdingsOf([
+      first,
+      second,
+      { ...third, issueDate },
+      { ...rating, issueDate: '2018-01-01' },
+    ]);
+    const words = Object.fromEntries(holdings.map((holding) => [holding.id, wordsOn(today, holding)]));
+    expect(words).toEqual({ first: ofLicence, rating: ofRating });
+    expect(needingAttention(holdings, { ...outlook, today }).map(({ id }) => id)).toEqual(listed);
+  },
+);
+
+test('a near expiry does not hide that a rating waits for its licence', () => {
+  const [soon] = holdingsOf([
+    second,
+    { ...third, issueDate: '2027-03-05' },
+    { ...rating, expiryDate: '2027-03-12' },
+  ]);
+  expect(wordsOn('2027-03-02', soon)).toBe('Valid from 05 Mar 2027, Expires in 10 days');
 });
 
 test('a renewal copies the licence but not its attachments, and cannot precede it', () => {

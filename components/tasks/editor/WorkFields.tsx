@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AircraftField } from '@/components/aircraft/AircraftField';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldPair } from '@/components/forms/FieldFrame';
@@ -20,13 +20,10 @@ interface JobFieldsProps {
 /** The four that a new task takes from the last one. */
 export function JobFields({ note }: JobFieldsProps): ReactNode {
   const { getValues, setValue } = useTaskForm();
-  const [carried] = useState(() =>
-    note && getValues('source') === 'manual' ? getValues('workOrder') : undefined,
-  );
   const forgetLastAircraft = (): void => {
     setValue('raiseTotals', false);
     // A work order belongs to its aircraft. One that the user typed is theirs to change.
-    if (getValues('workOrder') === carried) setValue('workOrder', '');
+    if (getValues('workOrder') === getValues('carriedWorkOrder')) setValue('workOrder', '');
   };
   const categories = CATEGORIES.map((value) => ({
     value,

@@ -56,6 +56,19 @@ test('a resumed edit signs exactly the shifts that it shows, whatever was saved 
     { seed: 1, numRuns: 40 },
   ));
 
+test.each([
+  [{ signedBy: 'Other' }, { signerLicence: 'FIRST-1' }, { signedBy: 'Other', signerLicence: '' }],
+  [{ signerLicence: 'FIRST-1' }, { signedBy: 'Other' }, { signedBy: 'Other', signerLicence: '' }],
+  [{ ataChapter: '29' }, { ataSection: '41' }, { ataChapter: '29', ataSection: '' }],
+  [{ raiseTotals: true }, { aircraftId: 'b' }, { aircraftId: 'b', raiseTotals: false }],
+  [{ raiseTotals: true }, { location: 'MAN' }, { location: 'MAN', raiseTotals: true }],
+])('%j left unsaved, resumed after %j was saved, gives %j', (unsaved, saved, resumed) => {
+  const opened = taskValues(aTask('a'));
+  expect(resumedEdit({ ...opened, ...saved }, { ...opened, ...unsaved }, Object.keys(unsaved))).toMatchObject(
+    resumed,
+  );
+});
+
 test('a shift that arrives under an open form is kept by Save, and stops Sign off', async () => {
   const { logbook, open, save } = await withShifts();
   const opened = await open();
