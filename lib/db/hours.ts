@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { fillBuckets, type HoursSeries } from '@/lib/domain/buckets';
 import { planAll, planRange, type TrendRange } from '@/lib/domain/trend';
 import type { WorkDay } from '@/lib/domain/workDays';
+import { listedRegistration } from './listedRegistration';
 import { isLive, type Db } from './sql';
 import { aircraft, taskDays, taskFacts, tasks, workSessions } from './tables';
 
@@ -24,7 +25,7 @@ export async function hoursByDay(
     : sql`${taskFacts} cross join ${taskDays} on ${taskDays.seq} = ${taskFacts.seq} and ${taskFacts.registration} = ${registration}`;
   const sessionScope = all
     ? sql`true`
-    : sql`${workSessions.aircraftId} in (select id from ${aircraft} where ${aircraft.registration} = ${registration})`;
+    : sql`${workSessions.aircraftId} in (select id from ${aircraft} where ${listedRegistration()} = ${registration})`;
   const period = monthly ? sql`substr(day, 1, 8) || '01'` : sql`day`;
   const rows = await db.values<[string, number]>(sql`
     select ${period}, round(sum(hours), 2) from (

@@ -1,6 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Edit, Note } from '@/lib/domain/records';
 import { codeKey } from '@/lib/domain/text';
+import { listedRegistration } from './listedRegistration';
 import { findRecord } from './recordRows';
 import { among, isLive, type Db } from './sql';
 import { aircraft, notes } from './tables';
@@ -50,7 +51,7 @@ export interface NoteSummary extends Pick<Note, 'title' | 'category'> {
 
 /** The latest edited first. An aircraft's notes include those of its twin from another device. */
 export function listNotes(db: Db, { categories, aircraftId, limit }: NoteFilter): Promise<NoteSummary[]> {
-  const ofAircraft = sql`${aircraft.registration} = (select registration from ${aircraft} where id = ${aircraftId})`;
+  const ofAircraft = sql`${listedRegistration()} = (select ${listedRegistration()} from ${aircraft} where id = ${aircraftId})`;
   return db
     .select({
       key: notes.id,

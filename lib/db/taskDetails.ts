@@ -1,5 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Aircraft, SignOff, Task, WorkSession } from '@/lib/domain/records';
+import { listedRegistration } from './listedRegistration';
 import { among, type Db } from './sql';
 import { aircraft, disputes, signOffs, tasks, workSessions } from './tables';
 
@@ -8,6 +9,8 @@ export interface TaskDetails {
   task: Task;
   /** Deleted or not. Null only while sync has yet to bring it. */
   aircraft: Aircraft | null;
+  /** The name that its aircraft's history goes by. */
+  listedUnder: string | null;
   /** Not deleted, earliest first. */
   shifts: WorkSession[];
   /** Oldest first. */
@@ -27,6 +30,7 @@ export const findTaskDetails = (db: Db, ids: readonly string[]): Promise<TaskDet
     .select({
       task: tasks.data,
       aircraft: aircraft.data,
+      listedUnder: listedRegistration(),
       shifts: listOf<WorkSession>(
         sql`select data as item from ${workSessions} where task_id = ${tasks.id} and +deleted = 0 order by day, rowid`,
       ),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { hoursByDay } from '@/lib/db/hours';
+import { listNotes } from '@/lib/db/notes';
 import { saveProfile } from '@/lib/db/profile';
 import { reopenTask, signOffTask } from '@/lib/db/signOffs';
 import { sumHours } from '@/lib/domain/numbers';
@@ -33,6 +34,25 @@ test('a period counts only the shifts inside it and says so, while a task record
   expect(await textOf(logbook, { format: 'task', from: '2027-02-01' })).toMatch(
     /Man-hours 31 h.*30 Jan 2027 · 12 h/,
   );
+});
+
+test('two airframes that have held one registration share no total, hours or notes', async () => {
+  const heir = { id: 'heir', registration: 'G-ABCD', model: 'C172', serialNumber: '999' };
+  const logbook = await logbookOf({
+    aircraft: [{ ...AIRBUS, deleted: true }, heir],
+    task: [aTask('airbus'), aTask('heir', { manHours: 1 })],
+    workSession: [{ id: 'towing', aircraftId: 'airbus', date: '2027-01-05', hours: 7 }],
+    note: ['airbus', 'heir'].map((id) => ({ id, title: id, aircraftId: id })),
+  });
+  const history = await textOf(logbook, { format: 'history' });
+  expect(history).toContain('Total, G-ABCD: 1 task · 1 h');
+  expect(history).toContain('Total, G-ABCD (4010): 1 task · 2.5 h');
+  expect(await logbook.read((db) => hoursByDay(db, { registration: 'G-ABCD' }))).toEqual([
+    { day: '2027-01-05', hours: 1 },
+  ]);
+  expect(await logbook.read((db) => listNotes(db, { aircraftId: 'heir', limit: 9 }))).toMatchObject([
+    { title: 'heir' },
+  ]);
 });
 
 test('the parts of a log add up to the hours and days that the charts show', async () => {
