@@ -19,7 +19,8 @@ interface AircraftEditorProps {
 }
 
 export function AircraftEditor({ aircraft }: AircraftEditorProps): ReactNode {
-  const [initial] = useState(() => aircraftValues(aircraft ?? { id: newId() }));
+  const [blank] = useState(() => ({ id: newId() }));
+  const initial = aircraftValues(aircraft ?? blank);
   const { data: fleet = [] } = useFleetQuery();
   const [saveAircraft] = useSaveAircraftMutation();
 

@@ -6,13 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialogs';
 import { goBack, type ScreenProps } from '@/components/ui/Screen';
 import { announce } from '@/components/ui/toasts';
+import { overlaid } from '@/lib/domain/formChanges';
 import { t } from '@/lib/i18n';
 import { useFormScope } from './FormScope';
 import { FormScreen } from './FormScreen';
 import { useBrowserLeave } from './useBrowserLeave';
+import { useFollowStored } from './useFollowStored';
 import { useRecordForm } from './useRecordForm';
 
 interface RecordEditorProps<Values extends FieldValues, Edit> extends Omit<ScreenProps, 'footer' | 'tab'> {
+  /** The record as stored. If it changes, so do the fields that the user has left alone. */
   initial: Values;
   /** Turns the form's text into an edit, or throws a `RuleError`. */
   read: (values: Values) => Edit;
@@ -32,6 +35,7 @@ export function RecordEditor<Values extends FieldValues, Edit>({
   ...screen
 }: RecordEditorProps<Values, Edit>): ReactNode {
   const editor = useRecordForm(initial, read);
+  useFollowStored(editor.form, initial, overlaid);
   /** Saved or discarded. */
   const ownRef = useRef(false);
   const doneRef = settledRef ?? ownRef;

@@ -6,15 +6,23 @@ import { usePersonalRecordsQuery, type PersonalRecords } from '@/store/api/recor
 interface EditorLoaderProps {
   /** Null when the record is not there. */
   editorFor: (records: PersonalRecords) => ReactElement | null;
+  /** For a stored record: builds the editor again when the records change. */
+  follows?: boolean;
 }
 
-/** Builds an editor once, so that a sync in the background cannot take it away with what was typed. */
-export function EditorLoader({ editorFor }: EditorLoaderProps): ReactNode {
+/** Keeps the last editor that it built, so that a deletion on another device cannot take away what was typed. */
+export function EditorLoader({ editorFor, follows }: EditorLoaderProps): ReactNode {
   const { data, error, refetch, isFetching } = usePersonalRecordsQuery();
-  const [editor, setEditor] = useState<ReactElement | null>();
-  if (editor === undefined && data && !isFetching && !error) setEditor(editorFor(data));
+  const [built, setBuilt] = useState<{ from: PersonalRecords; editor: ReactElement | null }>();
+  const isDue = !built || (follows && built.from !== data);
+  if (isDue && data && !isFetching && !error)
+    setBuilt({ from: data, editor: editorFor(data) ?? built?.editor ?? null });
   return (
-    <LoadedScreen title={t('records.title')} backTo="/records" query={{ data: editor, error, refetch }}>
+    <LoadedScreen
+      title={t('records.title')}
+      backTo="/records"
+      query={{ data: built?.editor, error, refetch }}
+    >
       {(loaded) => loaded}
     </LoadedScreen>
   );

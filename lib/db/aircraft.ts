@@ -23,8 +23,11 @@ export async function lastTaskDays(db: Db): Promise<Record<string, string | null
   return Object.fromEntries(rows);
 }
 
-export const saveAircraft = (tx: Transaction, edit: Edit<'aircraft'>): Promise<Aircraft> =>
-  tx.save('aircraft', edit);
+/** Saving also brings back an aircraft that another device deleted while it was being edited here. */
+export async function saveAircraft(tx: Transaction, edit: Edit<'aircraft'>): Promise<Aircraft> {
+  const saved = await tx.save('aircraft', edit);
+  return saved.deleted ? restoreAircraft(tx, saved.id) : saved;
+}
 
 export interface LinkedTasks {
   total: number;
@@ -62,8 +65,9 @@ export async function deleteAircraft(tx: Transaction, { id, withTasks }: Aircraf
   for (const batch of inBatches(await tasksOf(tx.db, id, false))) await removeTasks(tx, batch, id);
 }
 
-export async function restoreAircraft(tx: Transaction, id: string): Promise<void> {
-  await tx.save('aircraft', { id, deleted: false });
+export async function restoreAircraft(tx: Transaction, id: string): Promise<Aircraft> {
+  const restored = await tx.save('aircraft', { id, deleted: false });
   const takenAlong = (await tasksOf(tx.db, id, true)).filter((task) => task.deletedWith === id);
   for (const batch of inBatches(takenAlong)) await bringBackTasks(tx, batch);
+  return restored;
 }

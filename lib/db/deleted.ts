@@ -43,7 +43,7 @@ export async function deleteRecord(
 }
 
 /** Entities whose deletion takes other records along bring them back here. */
-const RESTORERS: { [E in Deletable]?: (tx: Transaction, id: string) => Promise<void> } = {
+const RESTORERS: { [E in Deletable]?: (tx: Transaction, id: string) => Promise<unknown> } = {
   aircraft: restoreAircraft,
   task: restoreTask,
   credential: restoreCredential,

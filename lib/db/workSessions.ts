@@ -52,10 +52,12 @@ export async function listSessions(db: Db, page: number): Promise<SessionEntry[]
   return rows.map(toEntry);
 }
 
+/** Finds a deleted session too, so that a sync cannot close its editor. */
 export async function findSession(db: Db, id: string): Promise<SessionEntry | null> {
   const [row] = await selectEntries(db).where(eq(workSessions.id, id));
-  return row && !row.session.deleted ? toEntry(row) : null;
+  return row ? toEntry(row) : null;
 }
 
+/** Saving also brings back a session that another device deleted while it was being edited here. */
 export const saveSession = (tx: Transaction, edit: Edit<'workSession'>): Promise<WorkSession> =>
-  tx.save('workSession', edit);
+  tx.save('workSession', { ...edit, deleted: false, deletedWith: undefined });

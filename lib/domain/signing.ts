@@ -5,6 +5,8 @@ import { codeKey } from './text';
 import { dayOf, shiftDay } from './time';
 import { MOST_HOURS } from './vocabulary';
 
+export const isEditable = ({ status, deleted }: Task): boolean => status !== 'signed' && !deleted;
+
 export function assertSignable(task: Partial<Task>): void {
   const problems: FieldProblems = {};
   if (task.status !== 'completed') problems.status = t('problems.notCompleted');

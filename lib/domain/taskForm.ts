@@ -1,4 +1,5 @@
 import { t } from '@/lib/i18n';
+import { overlaid } from './formChanges';
 import { asText, FormReading, unlessBlank } from './formReading';
 import { parseCount, parseHours, parseTotalHours } from './numbers';
 import { checkRecord, type Edit, type Task, type WorkSession } from './records';
@@ -126,11 +127,6 @@ export function typedShifts({ shifts }: TaskValues): { date: string; hours: numb
   }));
 }
 
-export const changedFields = (values: TaskValues, baseline: TaskValues): (keyof TaskValues)[] =>
-  (Object.keys(values) as (keyof TaskValues)[]).filter(
-    (field) => JSON.stringify(values[field]) !== JSON.stringify(baseline[field]),
-  );
-
 /** What the user has done to the shifts that the form opened with. */
 function shiftEdits({ shifts, bookedShifts }: TaskValues): { written: ShiftValues[]; removedIds: string[] } {
   const isUntouched = (shift: ShiftValues): boolean =>
@@ -165,8 +161,7 @@ export function resumedEdit(
   const { written, removedIds } = shiftEdits(left);
   const kept = current.shifts.filter(({ id }) => !removedIds.includes(id));
   return {
-    ...current,
-    ...Object.fromEntries([...taken].map((field) => [field, left[field]])),
+    ...overlaid(current, left, [...taken]),
     shifts: [...new Map([...kept, ...written].map((shift) => [shift.id, shift])).values()],
     bookedShifts: current.bookedShifts,
   };

@@ -2,6 +2,7 @@ import { driver, expect, test } from '@/tests/support/app';
 import { phoneOptions } from '@/tests/support/browserOptions.mjs';
 import { aTask } from '@/tests/support/logbook';
 import { chooseFiles } from '@/tests/support/pickedFiles';
+import { aCredential } from '@/tests/support/records';
 import { signIn } from '@/tests/support/sync/browserSync';
 import { caller, newEmail, PASSWORD } from '@/tests/support/sync/httpCaller';
 
@@ -12,8 +13,8 @@ const RECORDS = {
 
 const expectStatus = (app, text) => expect(app.byId('sync-status').last()).toHaveText(text);
 
-async function startSynced(app, email) {
-  await app.start(RECORDS, '/settings');
+async function startSynced(app, email, records = RECORDS) {
+  await app.start(records, '/settings');
   await app.field('syncEnabled').tap();
   await expectStatus(app, 'Unavailable');
   await signIn(app, { email, isNew: true });
@@ -106,6 +107,53 @@ test('two browsers end with the same tasks and photos, and an edit that lost can
   await app.page.reload();
   await expect(app.text('The earlier edit')).toBeVisible();
   await context.close();
+});
+
+test('an open form shows what another device changed, and keeps what was typed', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const email = newEmail();
+  const licence = aCredential('licence', { id: 'part66' });
+  await startSynced(app, email, { ...RECORDS, credential: [licence] });
+  const { json } = await caller(baseURL).send('POST', '/auth/login', { email, password: PASSWORD });
+  const elsewhere = caller(baseURL, json.token);
+  async function changeElsewhere(entity, id, fields) {
+    const stored = (await elsewhere.pull()).changes.find((change) => change.id === id)?.payload;
+    const updatedAt = new Date().toISOString();
+    const payload = { ...stored, ...fields, id, updatedAt };
+    await elsewhere.push({ entity, id, updatedAt, deleted: false, payload });
+  }
+  const reconnect = () => context.setOffline(true).then(() => context.setOffline(false));
+
+  await page.goto('/tasks/wheel/edit');
+  await app.fill({ description: 'Typed here' });
+  await changeElsewhere('task', 'wheel', { description: 'Typed there', location: 'MAN' });
+  await changeElsewhere('workSession', 'shift', { taskId: 'wheel', date: '2027-01-05', hours: 6 });
+  await reconnect();
+  await expect(app.field('location')).toHaveValue('MAN');
+  await expect(app.field('shifts.0.hours')).toHaveValue('6');
+  await app.tap('Sign off');
+  await expect(app.byId('value-status')).toContainText('Signed');
+  await expect(app.byId('value-description')).toHaveText('Typed here');
+  await expect(app.byId('unsaved-form')).toHaveCount(0);
+
+  for (const [path, entity, id, own, theirs] of [
+    ['/aircraft/plane/edit', 'aircraft', 'plane', 'operator', 'serialNumber'],
+    ['/records/part66', 'credential', 'part66', 'issuer', 'reference'],
+  ]) {
+    await page.goto(path);
+    await app.fill({ [own]: 'HERE' });
+    await changeElsewhere(entity, id, { [theirs]: 'THERE' });
+    await reconnect();
+    await expect(app.field(theirs)).toHaveValue('THERE');
+    await app.tap('Save');
+    await expect
+      .poll(async () => (await elsewhere.pull()).changes.find((change) => change.id === id).payload)
+      .toMatchObject({ [own]: 'HERE', [theirs]: 'THERE' });
+  }
 });
 
 test('accounts can be left, changed and deleted with the logbook kept, and off means silent', async ({

@@ -20,5 +20,5 @@ export default function RecordScreen(): ReactNode {
     ) : null;
   }
 
-  return <EditorLoader key={id} editorFor={editorFor} />;
+  return <EditorLoader key={id} follows editorFor={editorFor} />;
 }

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
+import { useFollowStored } from '@/components/forms/useFollowStored';
+import { changedFields } from '@/lib/domain/formChanges';
 import { messageOf } from '@/lib/domain/ruleError';
-import { changedFields, type TaskValues } from '@/lib/domain/taskForm';
+import { resumedEdit, type TaskValues } from '@/lib/domain/taskForm';
 import { momentAt } from '@/lib/domain/time';
 import { keepForm } from '@/store/api/taskEditorApi';
 
@@ -56,10 +58,11 @@ export function useKeptForm(
   stored: TaskValues | undefined,
 ): KeptForm {
   const [problem, setProblem] = useState<string>();
+  const baseline = useFollowStored(form, stored, resumedEdit);
   const [keeper] = useState(() =>
     createKeeper((announce) => {
       const values = form.getValues();
-      const changed = stored ? changedFields(values, stored) : [];
+      const changed = baseline.current ? changedFields(values, baseline.current) : [];
       keepForm({ key, isNew: !stored, leftAt: momentAt(Date.now()), values, changed }, announce).then(
         () => setProblem(undefined),
         (error: unknown) => setProblem(messageOf(error)),

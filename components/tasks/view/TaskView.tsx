@@ -11,7 +11,7 @@ import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { announceFailure } from '@/components/ui/toasts';
 import { useToday } from '@/components/ui/useToday';
 import type { TaskDetails } from '@/lib/db/taskDetails';
-import { signingDoubts } from '@/lib/domain/signing';
+import { isEditable, signingDoubts } from '@/lib/domain/signing';
 import { t } from '@/lib/i18n';
 import { useUnsavedFormsQuery } from '@/store/api/taskEditorApi';
 import { DisputeNotice } from './DisputeNotice';
@@ -28,7 +28,7 @@ export function TaskView(details: TaskDetails): ReactNode {
   const facts = { task, shifts, registration: aircraft?.registration ?? '' };
   const unsaved = useUnsavedFormsQuery().data?.filter(({ values }) => values.id === task.id) ?? [];
   const today = useToday();
-  const editable = task.status !== 'signed' && !task.deleted;
+  const editable = isEditable(task);
 
   async function remove(): Promise<void> {
     if (!(await confirmTaskDelete({ ...task, registration: facts.registration }))) return;

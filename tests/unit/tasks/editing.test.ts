@@ -1,9 +1,11 @@
 import fc from 'fast-check';
-import { deleteAircraft } from '@/lib/db/aircraft';
+import { deleteAircraft, saveAircraft } from '@/lib/db/aircraft';
 import { saveTask } from '@/lib/db/saveTask';
 import { findTask } from '@/lib/db/taskDetails';
 import { keepUnsavedForm, listUnsavedForms } from '@/lib/db/unsavedForms';
-import { changedFields, readTask, resumedEdit, taskValues } from '@/lib/domain/taskForm';
+import { findSession, saveSession } from '@/lib/db/workSessions';
+import { changedFields } from '@/lib/domain/formChanges';
+import { readTask, resumedEdit, taskValues } from '@/lib/domain/taskForm';
 import { aTask, openLogbook } from '@/tests/support/logbook';
 
 async function withShifts() {
@@ -96,4 +98,17 @@ test('an edit that is changed back leaves nothing unsaved', async () => {
   };
   expect(await keep(['category'])).toHaveLength(1);
   expect(await keep([])).toEqual([]);
+});
+
+test('saving an aircraft or a session that was deleted under its editor brings it back', async () => {
+  const { logbook, open } = await withShifts();
+  await logbook.write((tx) => deleteAircraft(tx, { id: 'a', withTasks: true }));
+  expect(await logbook.write((tx) => saveAircraft(tx, { id: 'a', operator: 'Example Air' }))).toMatchObject({
+    deleted: false,
+    operator: 'Example Air',
+  });
+  await logbook.save('workSession', { id: 's4', deleted: true });
+  expect(await logbook.read((db) => findSession(db, 's4'))).not.toBeNull();
+  await logbook.write((tx) => saveSession(tx, { id: 's4', hours: 2 }));
+  expect(hoursById(await open())).toEqual({ s4: '2', s5: '8' });
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { LoadedScreen } from '@/components/ui/Screen';
 import type { TaskDetails } from '@/lib/db/taskDetails';
+import { isEditable } from '@/lib/domain/signing';
 import { taskValues } from '@/lib/domain/taskForm';
 import { t } from '@/lib/i18n';
 import { useProfile } from '@/store/api/profileApi';
@@ -25,13 +26,13 @@ interface StoredTaskEditorProps {
 
 function StoredTaskEditor({ details, resumeKey }: StoredTaskEditorProps): ReactNode {
   const profile = useProfile();
-  // As it was on opening: a change from elsewhere must not pull the form from under the user.
-  const [{ task, values }] = useState(() => ({
-    task: details.task,
-    values: taskValues({ ...details.task, signedBy: details.task.signedBy ?? profile?.name }, details.shifts),
-  }));
+  // The last version that could be edited: a signing or deletion elsewhere must not take the form away.
+  const [shown, setShown] = useState(details);
+  if (details !== shown && isEditable(details.task)) setShown(details);
+  const { task, shifts } = shown;
+  const values = taskValues({ ...task, signedBy: task.signedBy ?? profile?.name }, shifts);
   const view = `/tasks/${task.id}`;
-  if (task.status === 'signed' || task.deleted) return <Redirect href={view} />;
+  if (!isEditable(task)) return <Redirect href={view} />;
   return (
     <TaskEditor
       title={t('tasks.edit')}
