@@ -11,7 +11,7 @@ import { ErrorState } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
 import type { Outlook } from '@/lib/domain/expiry';
 import type { Holding } from '@/lib/domain/holdings';
-import { needingAttention } from '@/lib/domain/standing';
+import { endingPeriod, needingAttention } from '@/lib/domain/standing';
 import { joinPresent } from '@/lib/domain/text';
 import { formatDay } from '@/lib/domain/time';
 import { t } from '@/lib/i18n';
@@ -70,6 +70,7 @@ interface DueCardProps {
 
 function DueCard({ holding, outlook }: DueCardProps): ReactNode {
   const { current } = holding;
+  const { expiryDate } = endingPeriod(holding, outlook.today);
   return (
     <Card onPress={() => openRecord(current.id)} testID={`expiring-${current.id}`} style={styles.row}>
       <IconDisc name={TAB_LOOKS[current.kind].icon} hue={TAB_LOOKS[current.kind].hue} />
@@ -78,10 +79,7 @@ function DueCard({ holding, outlook }: DueCardProps): ReactNode {
         <Line>
           <ValidityPill holding={holding} outlook={outlook} />
           <Txt variant="small" tone="muted">
-            {joinPresent([
-              t(`records.${current.kind}.name`),
-              current.expiryDate && formatDay(current.expiryDate),
-            ])}
+            {joinPresent([t(`records.${current.kind}.name`), expiryDate && formatDay(expiryDate)])}
           </Txt>
         </Line>
       </Box>

@@ -25,6 +25,10 @@ function periodBeforeGap({ periods }: Holding, today: string): Period | undefine
   return next && last?.expiryDate && shiftDay(last.expiryDate, 1) < next.issueDate ? last : undefined;
 }
 
+/** The period whose expiry the holder must mind. */
+export const endingPeriod = (holding: Holding, today: string): Period =>
+  periodBeforeGap(holding, today) ?? holding.current;
+
 /** A rating does not start before a licence that is not in force. */
 function startOf({ issueDate, licence }: Holding, { today }: Outlook): string {
   const coversToday = ({ issueDate: from, expiryDate: until = today }: Period): boolean =>
@@ -56,10 +60,7 @@ export function standingsOf(holding: Holding, outlook: Outlook): Standing[] {
  * ago never push a licence out of view. A rating that only follows its licence is not listed beside it.
  */
 export function needingAttention(holdings: readonly Holding[], outlook: Outlook): Holding[] {
-  const ending = holdings.map((holding) => ({
-    holding,
-    period: periodBeforeGap(holding, outlook.today) ?? holding.current,
-  }));
+  const ending = holdings.map((holding) => ({ holding, period: endingPeriod(holding, outlook.today) }));
   const that = (validity: Validity): Holding[] =>
     ending
       .filter(({ period }) => validityOf(period, outlook) === validity)

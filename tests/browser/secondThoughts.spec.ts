@@ -1,3 +1,4 @@
+import { formatDay } from '@/lib/domain/time';
 import { expect, test } from '@/tests/support/app';
 import { aTask } from '@/tests/support/logbook';
 import { aCredential, inDays } from '@/tests/support/records';
@@ -102,6 +103,7 @@ test('a lapsed licence stays flagged until its renewal starts, and an instant Un
   };
   await app.start({ credential: [first, renewal] });
   await expect(app.byId('expiring-next')).toContainText(/Lapsed.*Valid from/);
+  await expect(app.byId('expiring-next')).toContainText(formatDay(first.expiryDate));
   await app.picture('records-lapsed');
 
   await app.tab('Records');
