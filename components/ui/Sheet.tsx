@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={covered ? undefined : title}
-      onRequestClose={onClose}
+      onRequestClose={() => covered || onClose()}
       supportedOrientations={['portrait', 'landscape']}
     >
       <Coverable>

@@ -28,6 +28,8 @@ const setVisibility = (page, state, minutesLater = 0) =>
 async function leaveFor(page, minutes) {
   await setVisibility(page, 'hidden');
   await expect(page.getByRole('heading')).toHaveCount(0);
+  // Until the lock screen listens, this key goes to whichever dialog is hidden under the cover.
+  await page.keyboard.press('Escape');
   await setVisibility(page, 'visible', minutes);
 }
 
