@@ -25,7 +25,9 @@ const overflowing = (page) =>
     const scrollsSideways = (element) =>
       element &&
       (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
-    return [...document.querySelectorAll('[dir=auto], input, select, button')]
+    const hasOwnText = ({ childNodes }) => [...childNodes].some((node) => node instanceof Text);
+    return [...document.body.querySelectorAll('*')]
+      .filter((element) => element.matches('input, select, textarea, button') || hasOwnText(element))
       .filter((element) => element.checkVisibility({ visibilityProperty: true, opacityProperty: true }))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
