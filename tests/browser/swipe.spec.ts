@@ -106,6 +106,43 @@ test('a deleted row folds away before the list closes up', async ({ app, page })
   await atRest();
 });
 
+test('an instant Undo brings its row back once, however slowly the list is read again', async ({
+  app,
+  page,
+}) => {
+  await app.start({ credential }, '/records');
+  const { row, atRest } = listOf(app, 'licence');
+  await swipe(row(0), -200);
+  await page.evaluate(() => {
+    // With long timers stopped, only the Undo itself can bring the row back.
+    const { setTimeout } = window;
+    window.setTimeout = (run, ms, ...rest) => (ms > 2_000 ? 0 : setTimeout(run, ms, ...rest));
+
+    // The first read after the Undo's commit outlasts the fold.
+    const { postMessage } = Worker.prototype;
+    let commits = 0;
+    Worker.prototype.postMessage = function (message) {
+      const send = () => postMessage.call(this, message);
+      if (commits === 2 && !window.slowRead)
+        window.slowRead = new Promise((resolve) => setTimeout(resolve, 600)).then(send);
+      else send();
+      if (message.data?.source === 'commit') commits += 1;
+    };
+
+    window.sightings = [true];
+    new MutationObserver(() => {
+      const shown = !!document.querySelector('[data-testid=row-licence0]')?.checkVisibility();
+      if (shown !== window.sightings.at(-1)) window.sightings.push(shown);
+      document.querySelector('[aria-label=Undo]')?.click();
+    }).observe(document.body, { childList: true, subtree: true, attributes: true });
+  });
+  await app.tap('Delete');
+  await page.waitForFunction(() => window.slowRead?.then(() => true));
+  await expect(row(0)).toBeVisible();
+  await atRest();
+  expect(await page.evaluate(() => window.sightings)).toEqual([true, false, true]);
+});
+
 test('one row moves at a time, and a recycled row neither stays open nor acts', async ({ app, page }) => {
   await app.start({ credential }, '/records');
   const { row, dialog, atRest, scrollTo } = listOf(app, 'licence');
