@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Records } from '@/lib/domain/records';
 import { signedDigest } from '@/lib/domain/signing';
 import type { Entity } from '@/lib/domain/vocabulary';
-import { among, insertRows, isLive, type Db, type StoredValue } from './sql';
+import { among, insertRows, isLive, selectJson, type Db, type StoredValue } from './sql';
 import { RECORD_TABLES, syncQueue } from './tables';
 
 const DERIVED_COLUMNS: { [E in Entity]?: (record: Records[E]) => Record<string, StoredValue> } = {
@@ -49,12 +49,12 @@ export async function findRecords<E extends Entity>(
 }
 
 /** Every record that is not deleted. For the small tables only. */
-export async function liveRecords<E extends 'aircraft' | 'credential' | 'employment'>(
+export function liveRecords<E extends 'aircraft' | 'credential' | 'employment'>(
   db: Db,
   entity: E,
 ): Promise<Records[E][]> {
   const table = RECORD_TABLES[entity as Entity];
-  return dataOf<E>(await db.select({ data: table.data }).from(table).where(isLive(table)));
+  return selectJson(db, sql`select data as item from ${table} where ${isLive(table)}`);
 }
 
 /** Only the write path calls this. */

@@ -15,6 +15,12 @@ export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
+/** Runs a query whose one column, `item`, is JSON. Its rows come back as one text, since each row costs a call into SQLite. */
+export async function selectJson<Item>(db: Db, query: SQL): Promise<Item[]> {
+  const [[items] = []] = await db.values<[string | null]>(sql`select group_concat(item) from (${query})`);
+  return JSON.parse(`[${items ?? ''}]`) as Item[];
+}
+
 export type StoredValue = string | number | boolean | null;
 
 /**

@@ -1,11 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { sumHours } from '@/lib/domain/numbers';
 import type { Task, WorkSession } from '@/lib/domain/records';
 import { signedDigest } from '@/lib/domain/signing';
 import { codeKey, fold, joinPresent } from '@/lib/domain/text';
 import { workDaysOf } from '@/lib/domain/workDays';
 import { listedRegistration } from './listedRegistration';
-import { among, insertRows, isLive, type Db } from './sql';
+import { among, insertRows, isLive, selectJson, type Db } from './sql';
 import { aircraft, disputes, signOffs, taskDays, taskFacts, tasks, taskWords, workSessions } from './tables';
 import { withoutNul } from './taskSearch';
 
@@ -33,25 +33,21 @@ const keyOrNull = (text: string | undefined): string | null => (text && codeKey(
 /** Rebuilds the derived rows of these tasks: their facts, their days and their searchable words. */
 export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void> {
   const byId = new Map(changed.map((task) => [task.id, task]));
-  const stored = await db
-    .select({
-      id: tasks.id,
-      seq: tasks.seq,
-      registration: listedRegistration(),
-      sessions: sql<string>`(select json_group_array(json(${workSessions.data})) from ${workSessions}
-        where ${workSessions.taskId} = ${tasks.id} and +${isLive(workSessions)})`,
-    })
-    .from(tasks)
-    .leftJoin(aircraft, eq(aircraft.id, tasks.aircraftId))
-    .where(among(tasks.id, byId.keys()));
+  const stored = await selectJson<[id: string, seq: number, registration: string | null, WorkSession[]]>(
+    db,
+    sql`select json_array(${tasks.id}, ${tasks.seq}, ${listedRegistration()}, json((
+        select json_group_array(json(${workSessions.data})) from ${workSessions}
+        where ${workSessions.taskId} = ${tasks.id} and +${isLive(workSessions)}))) as item
+      from ${tasks} left join ${aircraft} on ${aircraft.id} = ${tasks.aircraftId}
+      where ${among(tasks.id, byId.keys())}`,
+  );
 
   const facts = [];
   const days = [];
   const words = [];
-  for (const { id, seq, registration, sessions: sessionsJson } of stored) {
+  for (const [id, seq, registration, sessions] of stored) {
     const task = byId.get(id);
     if (!task || task.deleted) continue;
-    const sessions = JSON.parse(sessionsJson) as WorkSession[];
     const worked = workDaysOf(task, sessions);
     const startMs = Date.parse(task.startAt);
     facts.push({
@@ -79,7 +75,7 @@ export async function indexTasks(db: Db, changed: readonly Task[]): Promise<void
   await db.delete(taskFacts).where(
     among(
       taskFacts.seq,
-      stored.map((row) => row.seq),
+      stored.map(([, seq]) => seq),
     ),
   );
   await insertRows(db, taskFacts, facts);

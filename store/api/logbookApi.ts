@@ -25,8 +25,8 @@ export const SILENT = { selectFromResult: (): object => ({}) };
 
 export const outcomeOf = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
   work.then(
-    // RTK Query takes `undefined` for a missing answer.
-    (data) => ({ data: (data ?? null) as Result }),
+    // RTK Query takes `undefined` for a missing answer, and walks through all of one that is not frozen.
+    (data) => ({ data: Object.freeze(data ?? null) as Result }),
     (error: unknown) => ({ error: { message: messageOf(error), fields: fieldProblemsOf(error) } }),
   );
 

@@ -11,7 +11,7 @@ import type { Db } from '@/lib/db/sql';
 import { last24Months } from '@/lib/domain/experience';
 import { holdingsOf, type Holding } from '@/lib/domain/holdings';
 import type { Employment } from '@/lib/domain/records';
-import { logbookApi, reading, writing } from './logbookApi';
+import { logbookApi, reading, summarising, writing } from './logbookApi';
 
 export interface PersonalRecords {
   holdings: Holding[];
@@ -32,7 +32,12 @@ export const recordsApi = logbookApi.injectEndpoints({
     }),
     aircraftModels: build.query(reading(listModels, 'aircraft', 'task')),
     workByModel: build.query(
-      reading((db, today: string) => workByModel(db, last24Months(today)), 'aircraft', 'task', 'workSession'),
+      summarising(
+        (db, today: string) => workByModel(db, last24Months(today)),
+        'aircraft',
+        'task',
+        'workSession',
+      ),
     ),
     saveCredential: build.mutation(writing(saveCredential)),
     saveEmployment: build.mutation(writing(saveEmployment)),
