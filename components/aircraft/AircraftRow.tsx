@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
-import { AHEAD, openLoaded } from '@/components/ui/openLoaded';
+import { AHEAD, opening } from '@/components/ui/opening';
 import { historyListing } from '@/lib/domain/taskFilter';
 import type { Aircraft } from '@/lib/domain/records';
 import { formatDay } from '@/lib/domain/time';
@@ -12,12 +12,10 @@ import { tasksApi } from '@/store/api/tasksApi';
 import { AircraftIdentity } from './AircraftIdentity';
 import { aircraftRemoval } from './aircraftRemoval';
 
-const openProfile = ({ id, registration }: Aircraft): void =>
-  openLoaded(
-    `/aircraft/${id}`,
-    store.dispatch(aircraftApi.endpoints.aircraft.initiate(id, AHEAD)),
-    store.dispatch(tasksApi.endpoints.tasks.initiate(historyListing(registration), AHEAD)),
-  );
+const preloadProfile = ({ id, registration }: Aircraft): Promise<unknown>[] => [
+  store.dispatch(aircraftApi.endpoints.aircraft.initiate(id, AHEAD)),
+  store.dispatch(tasksApi.endpoints.tasks.initiate(historyListing(registration), AHEAD)),
+];
 
 interface AircraftRowProps {
   aircraft: Aircraft;
@@ -30,7 +28,7 @@ export const AircraftRow = memo(function AircraftRow({ aircraft, lastTaskDay }: 
     <SwipeRow
       id={id}
       name={registration}
-      onOpen={() => openProfile(aircraft)}
+      {...opening(`/aircraft/${id}`, () => preloadProfile(aircraft))}
       onEdit={() => router.navigate(`/aircraft/${id}/edit`)}
       {...aircraftRemoval(aircraft)}
     >

@@ -4,7 +4,7 @@ import { HoursSummary } from '@/components/charts/HoursSummary';
 import { PlotsFailure } from '@/components/charts/lazyPlots';
 import { preloadHours } from '@/components/hours/preloadHours';
 import { Card } from '@/components/ui/Card';
-import { openLoaded } from '@/components/ui/openLoaded';
+import { opening } from '@/components/ui/opening';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ErrorState } from '@/components/ui/States';
 import { useToday } from '@/components/ui/useToday';
@@ -22,7 +22,7 @@ export function TrendCard(): ReactNode {
       ) : (
         <Card
           accessibilityHint={t('hours.openHours')}
-          onPress={() => openLoaded('/hours', ...preloadHours())}
+          {...opening('/hours', preloadHours)}
           testID="trend-card"
         >
           <HoursSummary {...trend} />

@@ -1,4 +1,4 @@
-import { AHEAD } from '@/components/ui/openLoaded';
+import { AHEAD } from '@/components/ui/opening';
 import { lastDays } from '@/lib/domain/taskFilter';
 import { today } from '@/lib/domain/time';
 import { store } from '@/store';

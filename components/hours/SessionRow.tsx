@@ -40,7 +40,7 @@ export const SessionRow = memo(function SessionRow({ session, registration, task
   }
 
   return (
-    <SwipeRow id={id} name={name} onOpen={open} onEdit={edit} confirmDelete={mayDelete} onDelete={remove}>
+    <SwipeRow id={id} name={name} onPress={open} onEdit={edit} confirmDelete={mayDelete} onDelete={remove}>
       <Box>
         <Line spread>
           <Txt variant="strong">{date}</Txt>

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { confirmDelete } from '@/components/ui/dialogs';
 import { Box } from '@/components/ui/host';
 import { Line } from '@/components/ui/Line';
-import { AHEAD } from '@/components/ui/openLoaded';
+import { AHEAD, opening } from '@/components/ui/opening';
 import { Pill } from '@/components/ui/Pill';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { Txt } from '@/components/ui/Txt';
@@ -21,7 +21,7 @@ import { useAppDispatch } from '@/store/hooks';
 
 const PAGE = 50;
 
-/** What Notes shows first, for `openLoaded`. */
+/** What Notes shows first, for `opening`. */
 export const preloadNotes = (): Promise<unknown>[] => [
   store.dispatch(notesApi.endpoints.noteCategories.initiate(undefined, AHEAD)),
   store.dispatch(notesApi.endpoints.notes.initiate({ limit: PAGE }, AHEAD)),
@@ -59,7 +59,7 @@ export function NoteList({ onNew, header, ...filter }: NoteListProps): ReactNode
 
 function NoteRow({ note }: { note: NoteSummary }): ReactNode {
   const dispatch = useAppDispatch();
-  const { key: id, title, opening, category, registration, attachments } = note;
+  const { key: id, title, category, registration, attachments } = note;
 
   async function remove(): Promise<void> {
     const key = { entity: 'note', id } as const;
@@ -71,7 +71,7 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
     <SwipeRow
       id={id}
       name={title}
-      onOpen={() => router.navigate(`/notes/${id}`)}
+      {...opening(`/notes/${id}`, () => [dispatch(notesApi.endpoints.note.initiate(id, AHEAD))])}
       onEdit={() => router.navigate(`/notes/${id}/edit`)}
       confirmDelete={() => confirmDelete(t('notes.confirmDelete', { title }), t('notes.deleteHint'))}
       onDelete={remove}
@@ -80,9 +80,9 @@ function NoteRow({ note }: { note: NoteSummary }): ReactNode {
         <Txt variant="strong" numberOfLines={2}>
           {title}
         </Txt>
-        {!!opening && (
+        {!!note.opening && (
           <Txt variant="small" tone="muted" numberOfLines={2}>
-            {opening}
+            {note.opening}
           </Txt>
         )}
       </Box>

@@ -45,7 +45,7 @@ export function HoldingRow({ holding, holdings, outlook }: HoldingRowProps): Rea
   return (
     <SwipeRow
       id={holding.id}
-      onOpen={() => openRecord(id)}
+      onPress={() => openRecord(id)}
       extra={isRenewable(kind) ? { label: t('records.renew'), icon: 'refresh', onPress: renew } : undefined}
       {...holdingRemoval(holding, holdings)}
     >
@@ -99,7 +99,7 @@ export function PeriodRow({ period, holding }: PeriodRowProps): ReactNode {
     <Box style={styles.history}>
       <SwipeRow
         id={periodRowId(period)}
-        onOpen={() => openRecord(period.id)}
+        onPress={() => openRecord(period.id)}
         {...periodRemoval(period, holding)}
       >
         <Box style={styles.lines}>
@@ -126,7 +126,7 @@ export function EmploymentRow({ job, today }: EmploymentRowProps): ReactNode {
   const { id, startDate, endDate } = job;
   const state = endDate && endDate < today ? 'ended' : startDate > today ? 'upcoming' : 'current';
   return (
-    <SwipeRow id={id} onOpen={() => openRecord(id)} {...employmentRemoval(job)}>
+    <SwipeRow id={id} onPress={() => openRecord(id)} {...employmentRemoval(job)}>
       <Box style={styles.lines}>
         <Txt variant="strong">{job.employer}</Txt>
         <Line>

@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
 import { Modal } from 'react-native';
+import { AircraftProfile } from '@/components/aircraft/AircraftProfile';
+import { CredentialEditor } from '@/components/records/CredentialEditor';
 import { TaskEditor } from '@/components/tasks/editor/TaskEditor';
 import { TaskView } from '@/components/tasks/view/TaskView';
 import { prepareSchema } from '@/lib/domain/records';
@@ -29,6 +31,8 @@ export function useWarmUp(navigation: BottomTabBarProps['navigation']): void {
       () => prepareSchema('task'),
       preload('aircraft/index'),
       preload('records/index'),
+      () => [CredentialEditor, AircraftProfile],
+      () => prepareSchema('credential'),
     ];
     let cancelled = false;
     let timer = setTimeout(next, AFTER_LAUNCH_MS);

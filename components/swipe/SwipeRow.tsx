@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type PressProps } from '@/components/ui/Touchable';
 import { t } from '@/lib/i18n';
 import { radius, space, themed, TOUCH } from '@/lib/theme';
 import { claimTouch } from './claimTouch';
@@ -18,7 +18,7 @@ import {
 import { Fold, SwipeBackdrop } from './SwipeBackdrop';
 import { useSwipeGesture } from './useSwipeGesture';
 
-export interface SwipeRowProps extends RowRecord {
+export interface SwipeRowProps extends RowRecord, Pick<PressProps, 'onPressIn'> {
   children: ReactNode;
 }
 
@@ -32,7 +32,7 @@ const CardContext = createContext<ReactNode>(null);
 const SlidingCard = (): ReactNode => use(CardContext);
 
 /** A list's card: tap to open, swipe right to edit, swipe left to delete, or use its menu. */
-export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
+export function SwipeRow({ children, onPressIn, ...record }: SwipeRowProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const [lastMotion, setMotion] = useState<RowMotion>();
@@ -44,6 +44,7 @@ export function SwipeRow({ children, ...record }: SwipeRowProps): ReactNode {
     <>
       <Card
         testID={`row-${record.id}`}
+        onPressIn={onPressIn}
         onPress={row.onTap}
         accessibilityActions={
           record.extra

@@ -11,8 +11,8 @@ export interface RowRecord {
   id: string;
   /** For the menu and screen readers. */
   name: string;
-  onOpen: () => void;
-  /** On a swipe to the right. Defaults to `onOpen`. */
+  onPress: () => void;
+  /** On a swipe to the right. Defaults to `onPress`. */
   onEdit?: () => void;
   /** Asks the user. On false the row springs back. */
   confirmDelete: () => Promise<boolean>;
@@ -92,7 +92,7 @@ export function createRowController(
   }
 
   function perform(action: RowAction | undefined, record = shown): void {
-    if (action === 'edit') (record.onEdit ?? record.onOpen)();
+    if (action === 'edit') (record.onEdit ?? record.onPress)();
     if (action === 'extra') record.extra?.onPress();
     if (action === 'delete' && state !== 'deleting') void remove(record);
   }
@@ -127,7 +127,7 @@ export function createRowController(
     },
     // A mouse drag ends in a click, which arrives while the row is still on its way back.
     onTap() {
-      if (state === 'resting') shown.onOpen();
+      if (state === 'resting') shown.onPress();
     },
     onMenu() {
       if (state !== 'resting') return;

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, themed } from '@/lib/theme';
 import { Box, type BoxProps } from './host';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
-interface CardProps extends BoxProps {
-  onPress?: () => void;
-}
+type CardProps = BoxProps & PressProps;
 
 export function Card({ style, onPress, ...props }: CardProps): ReactNode {
   const cardStyle = [useStyles().card, style];

@@ -4,9 +4,10 @@ import { space, textWidth, TOUCH, type Hue } from '@/lib/theme';
 import { Card } from './Card';
 import { Box } from './host';
 import { Icon, IconDisc, type IconName } from './Icon';
+import type { PressProps } from './Touchable';
 import { Txt } from './Txt';
 
-export interface RowProps {
+export interface RowProps extends PressProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -15,14 +16,13 @@ export interface RowProps {
   leading?: ReactNode;
   /** In place of the chevron. Put a control here only when the row itself has no `onPress`. */
   trailing?: ReactNode;
-  onPress?: () => void;
   testID?: string;
 }
 
 /** A card with an icon, a title and a line under it: a menu entry, a setting or a simple list item. */
-export function Row({ title, subtitle, icon, hue, leading, trailing, onPress, testID }: RowProps): ReactNode {
+export function Row({ title, subtitle, icon, hue, leading, trailing, ...card }: RowProps): ReactNode {
   return (
-    <Card onPress={onPress} testID={testID} style={styles.row}>
+    <Card {...card} style={styles.row}>
       {leading ?? (icon && <IconDisc name={icon} hue={hue} />)}
       <Box style={styles.words}>
         <Txt variant="strong">{title}</Txt>
@@ -32,7 +32,7 @@ export function Row({ title, subtitle, icon, hue, leading, trailing, onPress, te
           </Txt>
         )}
       </Box>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={20} />)}
+      {trailing ?? (card.onPress && <Icon name="chevron-forward" size={20} />)}
     </Card>
   );
 }

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '@/lib/theme';
 import { Box } from './host';
 import { Row, type RowProps } from './Row';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
-interface ToggleRowProps extends Omit<RowProps, 'onPress' | 'trailing'> {
+interface ToggleRowProps extends Omit<RowProps, keyof PressProps | 'trailing'> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

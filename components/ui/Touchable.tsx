@@ -2,8 +2,13 @@ import type { ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, type View } from 'react-native';
 import type { BoxProps } from './host';
 
-export interface TouchableProps extends BoxProps {
+export interface PressProps {
   onPress?: () => void;
+  /** Also comes at the start of a scroll or swipe, and never from a keyboard or screen reader. */
+  onPressIn?: () => void;
+}
+
+export interface TouchableProps extends BoxProps, PressProps {
   disabled?: boolean;
   ref?: Ref<View>;
 }

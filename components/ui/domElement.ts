@@ -17,6 +17,7 @@ export function domElement(tag: string, kind: string, props: object, styles: unk
   for (const [name, value] of Object.entries(props)) {
     if (PASSED.has(name) || name.startsWith('aria-')) attributes[name] = value;
     else if (name === 'testID') attributes['data-testid'] = value;
+    else if (name === 'onPressIn') attributes.onPointerDown = value;
     else if (name === 'onPress' && value)
       attributes.onClick = (event: MouseEvent) => {
         event.stopPropagation();

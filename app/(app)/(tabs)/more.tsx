@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { preloadHours } from '@/components/hours/preloadHours';
 import { preloadNotes } from '@/components/notes/NoteList';
-import { openLoaded } from '@/components/ui/openLoaded';
+import { opening } from '@/components/ui/opening';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { t } from '@/lib/i18n';
@@ -27,7 +27,7 @@ export default function MoreScreen(): ReactNode {
             hue={hue}
             title={t(`common.more.${name}`)}
             subtitle={t(`common.more.${name}Hint`)}
-            onPress={() => openLoaded(`/${name}`, ...(FIRST_READS[name]?.() ?? []))}
+            {...opening(`/${name}`, FIRST_READS[name])}
             testID={`open-${name}`}
           />
         ))}

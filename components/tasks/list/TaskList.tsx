@@ -58,6 +58,7 @@ export function TaskList({ listing, empty }: TaskListProps): ReactNode {
 const Pages = memo(function Pages({ pages }: { pages: readonly TaskPage[] }): ReactNode {
   const dispatch = useAppDispatch();
   const last = pages.at(-1);
+  const isOneGroup = last?.listing.grouping === 'aircraft' && !!last.listing.filter.registration;
   const loadMore = (): void => {
     if (last?.next)
       void dispatch(
@@ -68,7 +69,7 @@ const Pages = memo(function Pages({ pages }: { pages: readonly TaskPage[] }): Re
     <CardList
       items={itemsOf(pages)}
       renderItem={renderItem}
-      stickyType="header"
+      stickyType={isOneGroup ? undefined : 'header'}
       subject={JSON.stringify(last?.listing)}
       onEndReached={loadMore}
       testID="task-list"

@@ -6,7 +6,7 @@ import { CATEGORY_LOOKS, STATUS_HUES } from '@/components/tasks/taskLooks';
 import { confirmTaskDelete, deleteTaskWithUndo, taskName } from '@/components/tasks/taskRemoval';
 import { Box } from '@/components/ui/host';
 import { Icon } from '@/components/ui/Icon';
-import { AHEAD, openLoaded } from '@/components/ui/openLoaded';
+import { AHEAD, opening } from '@/components/ui/opening';
 import { Pill } from '@/components/ui/Pill';
 import { Txt } from '@/components/ui/Txt';
 import type { TaskSummary } from '@/lib/db/taskList';
@@ -32,7 +32,7 @@ export const TaskRow = memo(function TaskRow(task: TaskSummary): ReactNode {
     <SwipeRow
       id={id}
       name={taskName(task)}
-      onOpen={() => openLoaded(`/tasks/${id}`, store.dispatch(tasksApi.endpoints.task.initiate(id, AHEAD)))}
+      {...opening(`/tasks/${id}`, () => [store.dispatch(tasksApi.endpoints.task.initiate(id, AHEAD))])}
       onEdit={() => router.navigate(status === 'signed' ? `/tasks/${id}` : `/tasks/${id}/edit`)}
       confirmDelete={() => confirmTaskDelete(task)}
       onDelete={() => deleteTaskWithUndo(id)}
