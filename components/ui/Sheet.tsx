@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +26,9 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
   // One that opens while the app is covered waits, or it would lie above the lock screen.
   const [presented, setPresented] = useState(!covered);
   if (!presented && !covered) setPresented(true);
-  if (!presented) return null;
+  // The browser's Back and a tapped reminder can put another screen under it.
+  const onItsScreen = useIsFocused();
+  if (!presented || !onItsScreen) return null;
   return (
     <Modal
       transparent

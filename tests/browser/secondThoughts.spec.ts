@@ -84,6 +84,19 @@ test('a tile drops the last search, Back drops a question, and Log again drops a
   await expect(app.field('aircraftId')).toContainText('Choose an aircraft');
 });
 
+test('a sheet stays with its own screen when Back shows another', async ({ app, page }) => {
+  await app.start({ aircraft, task: [aTask('a320')] });
+  await app.tab('Tasks');
+  await app.tap('Filters');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.tab('Tasks');
+  await app.choose('signed');
+  await app.tap('Done');
+  await expect(app.text('No task matches')).toBeVisible();
+});
+
 test('a lapsed licence stays flagged until its renewal starts', async ({ app }) => {
   const first = aCredential('licence', {
     id: 'first',
