@@ -45,7 +45,18 @@ export function DialogHost(): ReactNode {
   const [[question], setQuestions] = useState<OpenQuestion[]>([]);
 
   useEffect(() => {
-    present = (asked) => setQuestions((waiting) => [...waiting, asked]);
+    const unanswered = new Set<string>();
+    present = (asked) => {
+      const words = `${asked.title}\n${asked.message}`;
+      // A double tap asks twice before the dialog is up.
+      if (unanswered.has(words)) return asked.settle(undefined);
+      unanswered.add(words);
+      const settle = (value?: string): void => {
+        unanswered.delete(words);
+        asked.settle(value);
+      };
+      setQuestions((waiting) => [...waiting, { ...asked, settle }]);
+    };
   }, []);
 
   if (!question) return null;

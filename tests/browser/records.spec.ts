@@ -178,6 +178,10 @@ test('an editor with changes asks before its own Back, the browser’s Back and 
   await (await warning).dismiss();
   await page.evaluate(() => history.back());
   await app.tap('Keep editing');
+
+  await app.button('Back').evaluate((button) => [button.click(), button.click()]);
+  await app.tap('Keep editing');
+  await expect(question, 'a double tap asks once').toHaveCount(0);
   await app.tap('Save');
   await expect(app.rows()).toContainText('Changed');
   await expect(page).toHaveURL(/\/records$/);
