@@ -43,6 +43,12 @@ function checkVersion(version: unknown, supported: number): void {
   if (version > supported) throw new UnrecognisedFile(t('backup.causes.newer', { version, supported }));
 }
 
+/** A form has pickers for dates and times, so its messages do not say how to spell them. */
+function ruleForFiles(rule: string): string {
+  if (rule === t('problems.badDate')) return t('backup.causes.dateSpelling');
+  return rule === t('problems.badDateTime') ? t('backup.causes.timeSpelling') : rule;
+}
+
 /** Says where the record is, which field is wrong, what it holds and what it should hold. */
 function checked<Checked>(
   candidate: unknown,
@@ -61,7 +67,12 @@ function checked<Checked>(
     throw new UnrecognisedFile(
       value === undefined
         ? t('backup.causes.missingField', { place: place(), field })
-        : t('backup.causes.badField', { place: place(), field, value: quote(value), rule }),
+        : t('backup.causes.badField', {
+            place: place(),
+            field,
+            value: quote(value),
+            rule: ruleForFiles(rule),
+          }),
     );
   }
 }

@@ -53,6 +53,8 @@ export const backup = {
     notArray: '“{{array}}” is not a list.',
     notRecord: '{{place}} is not a record.',
     missingField: '{{place}} has no {{field}}.',
+    dateSpelling: 'Write a real date, year first, such as 2027-01-31',
+    timeSpelling: 'Write a real date and time with its offset, such as 2027-01-31T14:30:00+01:00',
     badField: '{{place}} has {{field}} {{value}}. {{rule}}.',
   },
   limits: {

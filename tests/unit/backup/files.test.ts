@@ -77,7 +77,10 @@ describe('a backup as people pass it on', () => {
     const device = openDevice();
     const licence = (issueDate) =>
       backupJson({ credential: [{ id: 'r', kind: 'Type rating', title: 'A320', issueDate, updatedAt }] });
-    await expect(device.import(licence('09/10/2018'))).rejects.toThrow('issueDate "09/10/2018"');
+    await expect(device.import(licence('09/10/2018'))).rejects.toThrow(
+      'issueDate "09/10/2018". Write a real date, year first, such as 2027-01-31.',
+    );
+    await expect(device.import(json.replace('+00:00', ''))).rejects.toThrow(/has startAt .* with its offset/);
     await device.import(licence('2018.10.09'));
     expect((await device.records()).credential).toMatchObject([
       { kind: 'typeRating', issueDate: '2018-10-09' },
