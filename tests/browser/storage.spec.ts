@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { expect, test } from '@/tests/support/app';
+import { driver, expect, test } from '@/tests/support/app';
 import { installDatabase, withDatabaseFile } from '@/tests/support/browserDatabase';
 import { killerOf, launchWithProfile } from '@/tests/support/browserProfile';
 import { aTask } from '@/tests/support/logbook';
@@ -93,7 +93,9 @@ test('a damaged database shows an error and is never taken as empty', async ({ a
   await app.picture('damaged');
 });
 
-test('a screen that crashes says so, and the rest of the app goes on', async ({ app, page }) => {
+test('a screen that crashes says so, and the rest of the app goes on', async ({ page }) => {
+  // Not the fixture: React also reports a caught crash to the page if an update overtook the render that threw.
+  const app = driver(page);
   await app.onboard();
   await withDatabaseFile(
     records,
